@@ -1,0 +1,15 @@
+import { type ConfigPlugin, withEntitlementsPlist } from "expo/config-plugins";
+
+/**
+ * Removes the `aps-environment` entitlement, which the expo-notifications plugin always adds and local notifications
+ * do not need.
+ *
+ * Mods run in reverse order of registration, so this plugin has to precede expo-notifications in `plugins`.
+ */
+const withoutPushEntitlement: ConfigPlugin = (config) =>
+  withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults["aps-environment"];
+    return modConfig;
+  });
+
+export default withoutPushEntitlement;
