@@ -1,7 +1,17 @@
-const SELF_HARM_PATTERN =
-  /\b(suicid|self.?harm|(kill|hurt|cut)(t?ing)? myself|want to die|dont want to (be alive|live)|end (it all|my life))/;
+import { compileIdiomPattern, compileRiskPattern } from "./compilePatterns";
+import { IDIOMS } from "./idioms";
+import { normalizeText } from "./normalizeText";
+import { RISK_PHRASES } from "./riskPhrases";
 
-/** Returns whether `text` contains English wording that suggests suicide or self-harm. */
+const IDIOM_PATTERN = compileIdiomPattern(IDIOMS);
+const RISK_PATTERN = compileRiskPattern(RISK_PHRASES);
+
+/**
+ * Returns whether `text` contains English wording that suggests suicide or self-harm. It matches phrases and prefers
+ * false positives to false negatives; it is not a risk assessment. Runs in time linear in `text.length`.
+ */
 export function mentionsSelfHarm(text: string): boolean {
-  return SELF_HARM_PATTERN.test(text.toLowerCase().replace(/['’]/g, ""));
+  // The placeholder stops the words on either side of an idiom from forming a new phrase.
+  const textWithoutIdioms = normalizeText(text).replace(IDIOM_PATTERN, " _");
+  return RISK_PATTERN.test(textWithoutIdioms);
 }
