@@ -1,38 +1,20 @@
-import { mkdir, writeFile } from "node:fs/promises";
-import path from "node:path";
-
-import { AndroidConfig, type ConfigPlugin, withAndroidManifest, withDangerousMod } from "expo/config-plugins";
+import { AndroidConfig, type ConfigPlugin, withAndroidManifest, withDangerousMod, XML } from "expo/config-plugins";
 
 const RESOURCE_NAME = "data_extraction_rules";
 
 // Android traverses each domain separately, so excluding "root" alone would not exclude the others.
 // expo-sqlite stores databases in the "file" domain.
-const RULES_XML = `<?xml version="1.0" encoding="utf-8"?>
-<data-extraction-rules>
-  <cloud-backup>
-    <exclude domain="root" path="." />
-    <exclude domain="file" path="." />
-    <exclude domain="database" path="." />
-    <exclude domain="sharedpref" path="." />
-    <exclude domain="external" path="." />
-  </cloud-backup>
-  <device-transfer>
-    <exclude domain="root" path="." />
-    <exclude domain="file" path="." />
-    <exclude domain="database" path="." />
-    <exclude domain="sharedpref" path="." />
-    <exclude domain="external" path="." />
-  </device-transfer>
-</data-extraction-rules>
-`;
+const EXCLUDED_DOMAINS = ["root", "file", "database", "sharedpref", "external"];
 
 const withRulesResource: ConfigPlugin = (config) =>
   withDangerousMod(config, [
     "android",
     async (modConfig) => {
-      const outputDirectory = path.join(modConfig.modRequest.platformProjectRoot, "app/src/main/res/xml");
-      await mkdir(outputDirectory, { recursive: true });
-      await writeFile(path.join(outputDirectory, `${RESOURCE_NAME}.xml`), RULES_XML);
+      const exclude = EXCLUDED_DOMAINS.map((domain) => ({ $: { domain, path: "." } }));
+      await XML.writeXMLAsync({
+        path: `${modConfig.modRequest.platformProjectRoot}/app/src/main/res/xml/${RESOURCE_NAME}.xml`,
+        xml: { "data-extraction-rules": { "cloud-backup": { exclude }, "device-transfer": { exclude } } },
+      });
       return modConfig;
     },
   ]);
