@@ -1,0 +1,1 @@
+export const RADIUS = { sm: 8, md: 12, lg: 16, xl: 24, full: 999 } as const;

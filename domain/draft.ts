@@ -1,0 +1,6 @@
+export interface UnsentDraft {
+  id: string;
+  goalId: string;
+  at: number;
+  text: string;
+}
