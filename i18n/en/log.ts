@@ -1,0 +1,63 @@
+export const log = {
+  view: "View",
+  views: { entries: "Entries", patterns: "Patterns" },
+  empty: "No cravings logged yet — tap the urge button when one comes.",
+  add: "Add a past craving",
+  edit: "Edit craving",
+  when: "When",
+  outcomeLocked: "This one has been Still deciding for over a day, so it stays that way. You can change the rest.",
+  delete: "Delete craving",
+  deleted: "Deleted.",
+  confirmDelete: { title: "Delete this craving?", message: "It can't be brought back.", confirmLabel: "Delete" },
+};
+
+export const patterns = {
+  period: "Period",
+  days: "{{dayCount}} days",
+  empty: { title: "Nothing logged in these days", body: "Patterns show here after you log a craving." },
+  perDay: "Cravings per day",
+  cravings: "Cravings",
+  dayCount: "{{date}}: {{total}}",
+  peak: "Most in one day: {{total}}",
+  resisted: "Resisted",
+  percent: "{{percent}}%",
+  noPercent: "–",
+  resistedDetail: "{{resistedCount}} of {{decidedCount}} decided",
+  noneResisted: "A hard stretch, and you kept noticing. Each log shows you a little more about when urges come.",
+  topTriggers: "Top triggers",
+  noTriggers: "Add a trigger when you log, and the common ones show here.",
+  locked: { title: "30-day patterns are part of premium", body: "The last 7 days are always free." },
+};
+
+export const weather = {
+  title: "Craving Weather",
+  levels: { calm: "Calm", breezy: "Breezy", stormy: "Stormy" },
+  weekdays: {
+    0: "Sundays",
+    1: "Mondays",
+    2: "Tuesdays",
+    3: "Wednesdays",
+    4: "Thursdays",
+    5: "Fridays",
+    6: "Saturdays",
+  },
+  morningHour: "{{hour}}a",
+  eveningHour: "{{hour}}p",
+  cell: "{{day}} {{hours}}: {{level}}",
+  unobserved: "No {{weekdays}} logged yet",
+  unobservedNote: "Dashed: no {{weekdays}} logged yet.",
+  currentBlock: "{{level}} now: {{hours}}",
+  nextBlock: "Next {{level}} block: {{hours}}",
+  calmRest: "The rest of today looks calm",
+  busiestOne: "Your busiest hours so far: {{first}}.",
+  busiestTwo: "Your busiest hours so far: {{first}} and {{second}}.",
+  explanation:
+    "Calm means fewer or milder urges than your hardest time. Worked out on this phone from your last 14 days.",
+  insufficient: "Not enough data yet — log a few cravings",
+  insufficientCount: "{{total}}/{{required}} logged in the last 14 days",
+  locked: {
+    title: "See your harder hours coming",
+    body: "A private 7-day forecast from your own logs. Part of premium.",
+  },
+  example: "An example, not your data",
+};

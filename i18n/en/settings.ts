@@ -1,0 +1,113 @@
+export const settings = {
+  sections: { goals: "Your goals", preferences: "Preferences", data: "Your data", about: "About" },
+  goalsDetail: "Add, edit, archive or reset a streak",
+  haptics: "Haptics",
+  hapticsDetail: "A different tap for each part of the breath",
+  appearance: "Appearance",
+  appearances: { light: "Light", dark: "Dark", system: "System" },
+  backupNote:
+    "Your history is only on this phone. It's left out of iCloud and Google backups, so export it to move it.",
+  crashReports: "Crash reports",
+  crashReportsDetail: "Kept on this phone, with none of your words. Only you can send them.",
+  shareCrashReports: "Share crash reports",
+  crashReportCount_zero: "None so far",
+  crashReportCount_one: "1 report",
+  crashReportCount_other: "{{count}} reports",
+  deleteAll: "Delete all data",
+  confirmDeleteAll: {
+    title: "Delete all data?",
+    message: "Your goals, log, notes and drafts leave this phone for good. A purchase can be restored afterwards.",
+    confirmLabel: "Delete everything",
+  },
+  version: "Leeward {{version}}",
+};
+
+export const currency = {
+  title: "Currency",
+  search: "Search currencies",
+  hint: "This relabels your goals. No amount is converted.",
+  changed: "Your goals now show {{currency}}. No amount was converted.",
+  useCode: "Use the code {{code}}",
+  noMatch: { title: "No currency matches", body: "Try its three-letter code, like EUR." },
+};
+
+export const reminders = {
+  title: "Stormy block reminder",
+  detail: "15 minutes before, once a day at most",
+  next: "Next: {{dateTime}}",
+  nonePlanned: "None planned yet. They begin once Weather has enough logs.",
+  blocked: "Notifications are off for Leeward. The switch opens your phone's settings, where you can allow them.",
+  denied: "Reminders need notifications. Use the switch to be asked again.",
+  notification: {
+    title: "A moment for you",
+    body: "Here if you'd like a few slow breaths.",
+    channelName: "Reminders",
+    silentChannelName: "Quiet night reminders",
+  },
+};
+
+export const backup = {
+  export: "Export data",
+  exportBody: "One JSON file with your goals, log and milestones. Anyone you give it to can read it.",
+  exportLocked: { title: "Export is part of premium", body: "It saves your history as one file, for a new phone." },
+  newPhone: { title: "Moving to a new phone?", detail: "Open Leeward there and choose “Import from another phone”." },
+  includeDrafts: "Include unsent drafts",
+  exportSubmit: "Export",
+  exporting: "Preparing your file",
+  exportProblem: "The file wasn't shared. Your history is unchanged.",
+  import: "Import from another phone",
+  importBody: "Choose the file that you exported from Leeward. You'll see what's in it first.",
+  chooseFile: "Choose a file",
+  chooseAnotherFile: "Choose another file",
+  checking: "Checking the file",
+  importing: "Importing",
+  importSubmit: "Import",
+  imported: "Your history is here.",
+  importProblem: "That didn't import, and nothing was changed.",
+  counts: { goals: "Goals", cravings: "Cravings", slips: "New starts", drafts: "Unsent drafts" },
+  unchanged: "Nothing was imported.",
+  errors: {
+    too_large: "That file is over 100 MB, which is more than Leeward can import.",
+    empty: "That file is empty.",
+    malformed: "That file is cut off or damaged. Try exporting it again.",
+    foreign: "That isn't a Leeward export. Look for a UTF-8 JSON file whose name starts with “leeward”.",
+    newer_format: "That file is from a newer Leeward. Update the app, then try again.",
+    invalid_value: "That file has a missing or unexpected value at {{path}}.",
+    duplicate_record: "That file has the same record twice, at {{path}}.",
+    missing_reference: "That file points to a record it doesn't hold, at {{path}}.",
+  },
+};
+
+export const premium = {
+  title: "Leeward Premium",
+  body: "Pay once and keep it. No subscription.",
+  benefits: {
+    weather: { title: "Craving Weather", detail: "Your harder hours, with a reminder before them" },
+    goals: { title: "More than one active goal", detail: "Track them side by side" },
+    patterns: { title: "30-day patterns", detail: "See the longer trend" },
+    export: { title: "Export", detail: "Your history as one file" },
+  },
+  lockedDetail: "Part of premium",
+  alwaysFree: "Breathing, logging, your streak and milestones are always free.",
+  price: "{{price}}, once",
+  buy: "Buy",
+  restore: "Restore",
+  unlocked: "Premium is unlocked. Thank you.",
+  states: {
+    none: "A one-time unlock",
+    pending: "Waiting to be confirmed",
+    active: "Unlocked",
+    failed: "Not confirmed",
+  },
+  problems: {
+    offline: "Connect to the internet to purchase.",
+    unavailable: "Purchases aren't available in this version",
+    slow: "The purchase service didn't answer in time. Give it another try.",
+    unconfirmed: "Your purchase isn't confirmed yet. Retrying won't charge you again.",
+    payment_pending: "The store is still waiting for the payment. Premium unlocks once it arrives.",
+    refused: "The store couldn't confirm that purchase, so nothing was unlocked.",
+    refunded: "That purchase was refunded, so it no longer unlocks premium.",
+    nothing_to_restore: "No purchase was found for this store account.",
+    store_error: "The store didn't respond. Give it another try.",
+  },
+};
