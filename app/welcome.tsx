@@ -1,0 +1,1 @@
+export { GuidedStart as default } from "@/components/welcome/GuidedStart";

@@ -1,0 +1,108 @@
+import { memo, useCallback, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  useAnimatedProps,
+  useAnimatedStyle,
+  useFrameCallback,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from "react-native-reanimated";
+import Svg, { Circle } from "react-native-svg";
+
+import { DURATION_MS } from "@/constants/durations";
+import { RADIUS } from "@/constants/radii";
+import { getBreathingFrame, type BreathingPlan } from "@/domain/breathing";
+import { usePalette } from "@/hooks/usePalette";
+
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+const RING_WIDTH = 4;
+
+/** The diameter of the solid center, as a fraction of the ring's. Every layer starts at this scale. */
+export const CORE_SCALE = 0.52;
+
+/** `stillOpacity` applies with reduced motion, where a layer keeps its full scale and fades instead. */
+const LAYERS = [
+  { fullScale: 0.94, opacity: 0.1, stillOpacity: 0.15 },
+  { fullScale: 0.84, opacity: 0.2, stillOpacity: 0.3 },
+  { fullScale: 0.72, opacity: 1, stillOpacity: 0.7 },
+];
+
+interface BreathingCircleProps {
+  size: number;
+  plan: BreathingPlan;
+  /** Null while paused. */
+  originAt: number | null;
+}
+
+export const BreathingCircle = memo(function BreathingCircle({ size, plan, originAt }: BreathingCircleProps) {
+  const palette = usePalette();
+  const expansion = useSharedValue(0);
+  const progress = useSharedValue(0);
+
+  const frameCallback = useFrameCallback(
+    useCallback(() => {
+      "worklet";
+      if (originAt === null) return;
+      const frame = getBreathingFrame(plan, Date.now() - originAt);
+      expansion.set(frame.expansion);
+      progress.set(frame.progress);
+    }, [expansion, originAt, plan, progress]),
+  );
+
+  useEffect(() => {
+    frameCallback.setActive(originAt !== null);
+    if (originAt === null) expansion.set(withTiming(0, { duration: DURATION_MS.transition }));
+  }, [expansion, frameCallback, originAt]);
+
+  const ring = { cx: size / 2, cy: size / 2, r: (size - RING_WIDTH) / 2, strokeWidth: RING_WIDTH, fill: "none" };
+  const circumference = 2 * Math.PI * ring.r;
+  const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: circumference * (1 - progress.get()) }));
+
+  return (
+    <View aria-hidden style={{ width: size, height: size }}>
+      <View style={styles.ring}>
+        <Svg width={size} height={size}>
+          <Circle {...ring} stroke={palette.line} />
+          <AnimatedCircle
+            {...ring}
+            stroke={palette.brand}
+            strokeLinecap="round"
+            strokeDasharray={circumference}
+            animatedProps={animatedProps}
+          />
+        </Svg>
+      </View>
+      {LAYERS.map((layer) => (
+        <Layer key={layer.fullScale} {...layer} expansion={expansion} />
+      ))}
+      <View style={[styles.disc, styles.core, { backgroundColor: palette.brand }]} />
+    </View>
+  );
+});
+
+function Layer({
+  fullScale,
+  opacity,
+  stillOpacity,
+  expansion,
+}: (typeof LAYERS)[number] & { expansion: SharedValue<number> }) {
+  const palette = usePalette();
+  const isMotionReduced = useReducedMotion();
+  const animatedStyle = useAnimatedStyle(() =>
+    isMotionReduced
+      ? { opacity: stillOpacity * expansion.get(), transform: [{ scale: fullScale }] }
+      : { opacity, transform: [{ scale: CORE_SCALE + (fullScale - CORE_SCALE) * expansion.get() }] },
+  );
+  return (
+    <Animated.View testID="breathing-layer" style={[styles.disc, { backgroundColor: palette.brand }, animatedStyle]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { transform: [{ rotate: "-90deg" }] },
+  disc: { position: "absolute", width: "100%", height: "100%", borderRadius: RADIUS.full },
+  core: { transform: [{ scale: CORE_SCALE }] },
+});

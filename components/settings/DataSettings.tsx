@@ -1,0 +1,60 @@
+import { router } from "expo-router";
+import Bug from "lucide-react-native/icons/bug";
+import FileText from "lucide-react-native/icons/file-text";
+import Share from "lucide-react-native/icons/share";
+import Trash from "lucide-react-native/icons/trash";
+
+import { ListRow, SwitchRow } from "@/components/ui/ListRow";
+import { useCanExport } from "@/hooks/useCanExport";
+import { useFocusedQuery } from "@/hooks/useFocusedQuery";
+import { useActions, useSetting } from "@/hooks/useRootState";
+import { useTranslation } from "@/i18n";
+
+import { SettingsSection } from "./SettingsSection";
+
+export function DataSettings() {
+  const { t } = useTranslation();
+  const { confirmDeletion, deleteAllData, runWrite, setCrashReportsOn } = useActions();
+  const crashReportsOn = useSetting("crashReportsOn");
+  const canExport = useCanExport();
+
+  return (
+    <SettingsSection title={t("settings.sections.data")} note={t("settings.backupNote")}>
+      <ListRow
+        icon={Share}
+        title={t("backup.export")}
+        detail={canExport ? undefined : t("premium.lockedDetail")}
+        onPress={() => router.navigate("/export")}
+      />
+      <SwitchRow
+        icon={Bug}
+        title={t("settings.crashReports")}
+        detail={t("settings.crashReportsDetail")}
+        value={crashReportsOn}
+        onChange={(isOn) => runWrite(() => setCrashReportsOn(isOn))}
+      />
+      {crashReportsOn && <ShareCrashReportsRow />}
+      <ListRow
+        icon={Trash}
+        title={t("settings.deleteAll")}
+        isDestructive
+        trailing={null}
+        onPress={() => confirmDeletion(t("settings.confirmDeleteAll", { returnObjects: true }), deleteAllData)}
+      />
+    </SettingsSection>
+  );
+}
+
+function ShareCrashReportsRow() {
+  const { t } = useTranslation();
+  const { loadCrashReports, runWrite, shareCrashReports } = useActions();
+  const count = useFocusedQuery(loadCrashReports).data?.length ?? 0;
+  return (
+    <ListRow
+      icon={FileText}
+      title={t("settings.shareCrashReports")}
+      detail={t("settings.crashReportCount", { count })}
+      onPress={count > 0 ? () => runWrite(shareCrashReports) : undefined}
+    />
+  );
+}

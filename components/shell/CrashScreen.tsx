@@ -1,0 +1,19 @@
+import type { ErrorBoundaryProps } from "expo-router";
+import { useEffect } from "react";
+
+import { useActions } from "@/hooks/useRootState";
+import { useTranslation } from "@/i18n";
+
+import { LaunchGate } from "./LaunchGate";
+import { ProblemScreen } from "./ProblemScreen";
+
+export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+  const { t } = useTranslation();
+  const { recordCrash } = useActions();
+  useEffect(() => void recordCrash(error), [error, recordCrash]);
+  return (
+    <LaunchGate>
+      <ProblemScreen title={t("problems.crash.title")} body={t("problems.crash.body")} onRetry={retry} />
+    </LaunchGate>
+  );
+}

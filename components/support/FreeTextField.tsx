@@ -1,0 +1,31 @@
+import { useMemo } from "react";
+
+import { TextField, type TextFieldProps } from "@/components/ui/TextField";
+import { mentionsSelfHarm } from "@/domain/selfHarm";
+import { countCodePoints } from "@/domain/text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useShownGoal } from "@/hooks/useRootState";
+import { useTranslation } from "@/i18n";
+
+import { SupportCard } from "./SupportCard";
+
+/** The field for all of the user's own text: it counts code points, never truncates, and offers support in place. */
+export function FreeTextField({ value, maxLength, error, ...props }: TextFieldProps & { maxLength: number }) {
+  const { t } = useTranslation();
+  const goal = useShownGoal();
+  const length = countCodePoints(value);
+  const showsSupport = useMemo(() => mentionsSelfHarm(value), [value]);
+  useAnnouncement(showsSupport ? t("support.heading") : undefined);
+
+  return (
+    <>
+      <TextField
+        {...props}
+        value={value}
+        status={t("common.characterCount", { length, maxLength })}
+        error={length > maxLength ? t("validation.tooLong", { max: maxLength }) : error}
+      />
+      {showsSupport && <SupportCard kind={goal?.kind} />}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { LucideIcon } from "lucide-react-native";
+import Check from "lucide-react-native/icons/check";
+import { StyleSheet } from "react-native";
+
+import { RADIUS } from "@/constants/radii";
+import { SPACE } from "@/constants/spacing";
+import { usePalette } from "@/hooks/usePalette";
+
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface ChipProps {
+  label: string;
+  /** Makes the chip a checkbox. Without it, the chip is a button. */
+  isChecked?: boolean;
+  icon?: LucideIcon;
+  onPress: () => void;
+}
+
+export function Chip({ label, isChecked, icon = isChecked ? Check : undefined, onPress }: ChipProps) {
+  const { textColor, colorStyle } = useChoiceColors(isChecked);
+  return (
+    <Touchable
+      role={isChecked === undefined ? "button" : "checkbox"}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={[styles.chip, icon && styles.withIcon, colorStyle]}
+    >
+      {icon && <Icon source={icon} color={textColor} size="sm" />}
+      <Text color={textColor}>{label}</Text>
+    </Touchable>
+  );
+}
+
+export function useChoiceColors(isChecked: boolean | undefined) {
+  const palette = usePalette();
+  return isChecked
+    ? ({ textColor: "onBrand", colorStyle: { backgroundColor: palette.brand, borderColor: palette.brand } } as const)
+    : ({ textColor: "ink", colorStyle: { backgroundColor: palette.card, borderColor: palette.outline } } as const);
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.xs,
+    borderWidth: 1,
+    borderRadius: RADIUS.xl,
+    paddingHorizontal: 20,
+  },
+  // The icon takes its width from the padding, so checking a chip does not move its neighbors.
+  withIcon: { paddingLeft: SPACE.sm, paddingRight: SPACE.md },
+});

@@ -1,0 +1,56 @@
+import { useState } from "react";
+
+import { FlowScreen } from "@/components/shell/FlowScreen";
+import { SubmitButton } from "@/components/shell/WriteNotice";
+import { Heading } from "@/components/ui/Heading";
+import { Spacer } from "@/components/ui/Layout";
+import { Text } from "@/components/ui/Text";
+import type { Craving } from "@/domain/craving";
+import type { Goal } from "@/domain/goal";
+import { canOfferReset } from "@/domain/slip";
+import type { OutcomeResponse } from "@/domain/voice/lines";
+import { useLatestSlip } from "@/hooks/useRootState";
+import type { UrgeFlow } from "@/hooks/useUrgeFlow";
+import { useTranslation } from "@/i18n";
+import { formatOutcomeResponse } from "@/i18n/outcomeResponse";
+
+import { CravingFields } from "./CravingFields";
+import { DraftButton } from "./DraftButton";
+import { ResetQuestion } from "./ResetQuestion";
+
+interface QuickLogStepProps {
+  flow: UrgeFlow;
+  goal: Goal;
+  craving: Craving;
+  response: OutcomeResponse;
+}
+
+export function QuickLogStep({ flow, goal, craving, response }: QuickLogStepProps) {
+  const { t } = useTranslation();
+  const [resetsStreak, setResetsStreak] = useState(false);
+  const offersReset = canOfferReset(craving, goal, useLatestSlip(goal.id));
+  const { failure, autosave } = flow.write;
+
+  return (
+    <FlowScreen
+      onClose={flow.closeFlow}
+      onBack={flow.returnToOutcome}
+      footer={<SubmitButton failure={failure} onSubmit={() => flow.finishFlow(offersReset && resetsStreak)} />}
+    >
+      <Heading {...formatOutcomeResponse(response)} />
+      <CravingFields
+        kind={goal.kind}
+        craving={craving}
+        onChange={(changes) => autosave(() => flow.changeDetails(changes))}
+      />
+      {offersReset && <ResetQuestion value={resetsStreak} onChange={setResetsStreak} />}
+      <DraftButton flow={flow} />
+      <Spacer />
+      {!failure && (
+        <Text variant="detail" color="inkSoft" isCentered>
+          {t("urge.logged")}
+        </Text>
+      )}
+    </FlowScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import CircleDashed from "lucide-react-native/icons/circle-dashed";
+
+import { ListRow } from "@/components/ui/ListRow";
+import { getBusiestBlocks, getTodayOutlook, type ReadyForecast } from "@/domain/forecast";
+import { toWallClock } from "@/domain/time";
+import { useLocalNow } from "@/hooks/useClock";
+import { useFormatters } from "@/hooks/useFormatters";
+import { useTranslation } from "@/i18n";
+
+import { LEVEL_STYLES } from "./levelStyles";
+
+export function OutlookRow({ forecast, onPress }: { forecast: ReadyForecast; onPress?: () => void }) {
+  const { t } = useTranslation();
+  const { formatBlockRange } = useFormatters();
+  const now = useLocalNow();
+  const outlook = getTodayOutlook(forecast, now);
+  const [first = "", second] = getBusiestBlocks(forecast).map(formatBlockRange);
+
+  function getTitle(): string {
+    if (outlook.blockIndex !== undefined) {
+      const values = { level: t(`weather.levels.${outlook.level}`), hours: formatBlockRange(outlook.blockIndex) };
+      return t(outlook.isCurrent ? "weather.currentBlock" : "weather.nextBlock", values);
+    }
+    if (outlook.level === "calm") return t("weather.calmRest");
+    return t("weather.unobserved", { weekdays: t(`weather.weekdays.${toWallClock(now).day()}`) });
+  }
+
+  return (
+    <ListRow
+      icon={outlook.level === "unknown" ? CircleDashed : LEVEL_STYLES[outlook.level].icon}
+      title={getTitle()}
+      detail={second ? t("weather.busiestTwo", { first, second }) : t("weather.busiestOne", { first })}
+      onPress={onPress}
+    />
+  );
+}

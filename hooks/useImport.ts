@@ -1,0 +1,45 @@
+import { useState } from "react";
+
+import { BackupError } from "@/domain/backup/errors";
+import type { Backup } from "@/domain/backup/schema";
+import { useTranslation } from "@/i18n";
+
+import { useActions } from "./useRootState";
+
+export function useImport() {
+  const { t } = useTranslation();
+  const { handleDatabaseError, importBackup, pickBackup, showToast } = useActions();
+  const [backup, setBackup] = useState<Backup | null>(null);
+  const [progress, setProgress] = useState<number | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  function getErrorMessage(error: unknown): string {
+    if (error instanceof BackupError) {
+      return `${t(`backup.errors.${error.code}`, { path: error.path })} ${t("backup.unchanged")}`;
+    }
+    return t(handleDatabaseError(error) === "disk_full" ? "problems.diskFull" : "backup.importProblem");
+  }
+
+  async function runStep(step: () => Promise<void>): Promise<void> {
+    setErrorMessage(undefined);
+    await step().catch((error: unknown) => setErrorMessage(getErrorMessage(error)));
+    setProgress(null);
+  }
+
+  return {
+    backup,
+    progress,
+    errorMessage,
+    chooseFile: () =>
+      runStep(async () => {
+        setBackup(null);
+        setBackup(await pickBackup(setProgress));
+      }),
+    importFile: (checkedBackup: Backup) =>
+      runStep(async () => {
+        setProgress(0);
+        await importBackup(checkedBackup, setProgress);
+        showToast(t("backup.imported"));
+      }),
+  };
+}

@@ -1,0 +1,5 @@
+import { ServicesContext, useRequiredContext } from "./contexts";
+
+export function useServices() {
+  return useRequiredContext(ServicesContext);
+}

@@ -1,0 +1,44 @@
+import { useRef, useState } from "react";
+
+import type { DatabaseProblem } from "@/store/databaseSlice";
+
+import { useActions } from "./useRootState";
+
+export interface WriteFailure {
+  problem: DatabaseProblem;
+  retry: () => void;
+}
+
+export type Write = ReturnType<typeof useWrite>;
+
+/** Tracks the writes of one form. `failure` describes the latest write, and a later success clears it. */
+export function useWrite() {
+  const { handleDatabaseError } = useActions();
+  const [failure, setFailure] = useState<WriteFailure | null>(null);
+  const isSubmitting = useRef(false);
+
+  async function runTask(task: () => Promise<unknown>, retry: () => void): Promise<void> {
+    try {
+      await task();
+      setFailure(null);
+    } catch (error) {
+      setFailure({ problem: handleDatabaseError(error), retry });
+    }
+  }
+
+  /** For saving as the user types. Calls may overlap, and the database runs them in order. */
+  function autosave(task: () => Promise<unknown>): void {
+    void runTask(task, () => autosave(task));
+  }
+
+  /** For a button. A call made while another is in progress, such as a double tap, is ignored. */
+  function submit(task: () => Promise<unknown>): void {
+    if (isSubmitting.current) return;
+    isSubmitting.current = true;
+    void runTask(task, () => submit(task)).finally(() => {
+      isSubmitting.current = false;
+    });
+  }
+
+  return { failure, autosave, submit };
+}
