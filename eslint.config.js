@@ -38,7 +38,11 @@ module.exports = defineConfig([
   expoConfig,
   {
     // TypeScript checks these, and the import plugin has to parse every dependency to do the same.
-    rules: { "import/namespace": "off", "import/no-named-as-default": "off", "import/no-named-as-default-member": "off" },
+    rules: {
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
   },
   {
     files: ["**/*.{ts,tsx}"],
@@ -66,7 +70,8 @@ module.exports = defineConfig([
       "no-restricted-syntax": [
         "error",
         {
-          selector: "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",
+          selector:
+            "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",
           message: "domain/ takes `now` as a parameter.",
         },
       ],

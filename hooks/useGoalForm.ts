@@ -1,6 +1,6 @@
-import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
+import * as v from "valibot";
 
 import { formatAmountInput } from "@/domain/amount";
 import type { Goal } from "@/domain/goal";
@@ -28,9 +28,13 @@ export function useGoalForm(goal?: Goal) {
       reason: goal?.reason ?? "",
       plan: goal?.plan ?? "",
     },
-    resolver(values, context, options) {
+    // @hookform/resolvers would add a second, CommonJS copy of valibot and react-hook-form to the phone bundles.
+    resolver(values) {
       const schema = createGoalFormSchema({ now: Date.now(), latestSlipAt, currency, decimalSeparator });
-      return valibotResolver<GoalFormValues, unknown, GoalInput>(schema)(values, context, options);
+      const result = v.safeParse(schema, values, { abortPipeEarly: true });
+      if (result.success) return { values: result.output, errors: {} };
+      const errors = result.issues.map((issue) => [v.getDotPath(issue), { type: issue.type, message: issue.message }]);
+      return { values: {}, errors: Object.fromEntries(errors) };
     },
   });
 }

@@ -1,10 +1,8 @@
-import { useMemo } from "react";
-
 import { TextField, type TextFieldProps } from "@/components/ui/TextField";
-import { mentionsSelfHarm } from "@/domain/selfHarm";
 import { countCodePoints } from "@/domain/text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useShownGoal } from "@/hooks/useRootState";
+import { useSelfHarmCheck } from "@/hooks/useSelfHarmCheck";
 import { useTranslation } from "@/i18n";
 
 import { SupportCard } from "./SupportCard";
@@ -14,7 +12,7 @@ export function FreeTextField({ value, maxLength, error, ...props }: TextFieldPr
   const { t } = useTranslation();
   const goal = useShownGoal();
   const length = countCodePoints(value);
-  const showsSupport = useMemo(() => mentionsSelfHarm(value), [value]);
+  const showsSupport = useSelfHarmCheck(value);
   useAnnouncement(showsSupport ? t("support.heading") : undefined);
 
   return (

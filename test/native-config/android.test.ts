@@ -1,7 +1,6 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 
-import { describe, expect, it } from "@jest/globals";
 import { AndroidConfig, type AndroidManifest } from "expo/config-plugins";
 
 import packageJson from "@/package.json";

@@ -2,7 +2,6 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import { beforeAll, describe, expect, it } from "@jest/globals";
 import { compileModsAsync, XML } from "expo/config-plugins";
 
 import withAndroidDataExtractionRules from "@/plugins/withAndroidDataExtractionRules";

@@ -1,7 +1,6 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
-import { describe, expect, it } from "@jest/globals";
 
 import { introspectConfig, PROJECT_ROOT, resolveAppleModules } from "./expoCli";
 

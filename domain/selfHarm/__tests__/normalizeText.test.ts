@@ -1,4 +1,3 @@
-import { describe, expect, it } from "@jest/globals";
 
 import { normalizeText } from "@/domain/selfHarm/normalizeText";
 

@@ -1,3 +1,5 @@
+import { readFile } from "node:fs/promises";
+
 import { ENTITLEMENT_STORAGE_KEY } from "@/domain/entitlement";
 import { ACTIVE_ENTITLEMENT, buildBackupJson } from "@/test/support/records";
 
@@ -85,6 +87,14 @@ export class AppDriver {
   async relaunchApp() {
     await this.page.goto("/");
     await this.waitForHome();
+  }
+
+  /** Relaunches and returns the stored records, read through an export. Needs premium. */
+  async exportRecords() {
+    await this.page.goto("/export");
+    const download = this.page.waitForEvent("download");
+    await this.tapButtons("Export");
+    return JSON.parse(await readFile(await (await download).path(), "utf8"));
   }
 
   async chooseOutcome(outcome) {
