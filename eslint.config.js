@@ -13,7 +13,6 @@ const restrictImports = (...patterns) => ({
       paths: [
         {
           name: "lucide-react-native",
-          allowTypeImports: true,
           message: "The root import bundles every icon. Import lucide-react-native/icons/<name>.",
         },
         { name: "dayjs/plugin/timezone", message: "It gives wrong results on Hermes. Use domain/time." },

@@ -9,7 +9,7 @@ import {
   type BreathingMinutes,
 } from "@/domain/breathing";
 import { SECOND_MS } from "@/domain/time";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { useSetting } from "./useRootState";
 import { useServices } from "./useServices";
@@ -23,7 +23,6 @@ export interface BreathingOptions {
 
 /** Paces the exercise by the clock, never by an animation, and updates state once a second. */
 export function useBreathing({ initialMinutes, onFinish, onStop }: BreathingOptions) {
-  const { t } = useTranslation();
   const { display, haptics, screenReader } = useServices();
   const hapticsOn = useSetting("hapticsOn");
   const wakeLockTag = useId();

@@ -4,7 +4,7 @@ import type { Craving } from "@/domain/craving";
 import type { Goal } from "@/domain/goal";
 import { canOfferReset, matchesSlip } from "@/domain/slip";
 import { isTooLong, MAX_LENGTH } from "@/domain/text";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { useDiscardGuard } from "./useDiscardGuard";
 import { useActions, useLatestSlip } from "./useRootState";
@@ -12,7 +12,6 @@ import { useSlipFeedback } from "./useSlipFeedback";
 import { useWrite } from "./useWrite";
 
 export function useCravingEditor(goal: Goal, initialCraving: Craving) {
-  const { t } = useTranslation();
   const { confirmDeletion, removeCraving, saveCraving, saveCravingWithReset, showToast } = useActions();
   const { offerUndo, showResetToast } = useSlipFeedback();
   const latestSlip = useLatestSlip(goal.id);

@@ -2,14 +2,13 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
 
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { useCloseScreen } from "./useCloseScreen";
 import { useActions } from "./useRootState";
 
 /** Asks before the screen is left with unsaved changes. Returns a function that closes it without asking. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const { requestConfirmation } = useActions();

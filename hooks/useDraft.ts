@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { isTooLong, MAX_LENGTH } from "@/domain/text";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { useAnnouncement } from "./useAnnouncement";
 import { useActions } from "./useRootState";
@@ -12,7 +12,6 @@ export type DraftEditorState = ReturnType<typeof useDraft>;
 
 /** Holds the one unsent draft of an urge flow and saves it on every change. */
 export function useDraft(goalId: string | undefined) {
-  const { t } = useTranslation();
   const { device } = useServices();
   const { saveDraft, showToast } = useActions();
   const write = useWrite();

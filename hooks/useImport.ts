@@ -2,12 +2,11 @@ import { useState } from "react";
 
 import { BackupError } from "@/domain/backup/errors";
 import type { Backup } from "@/domain/backup/schema";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { useActions } from "./useRootState";
 
 export function useImport() {
-  const { t } = useTranslation();
   const { handleDatabaseError, importBackup, pickBackup, showToast } = useActions();
   const [backup, setBackup] = useState<Backup | null>(null);
   const [progress, setProgress] = useState<number | null>(null);

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 import type { Offer, PurchaseOutcome, PurchaseProblem } from "@/store/purchaseSlice";
 
 import { useCloseScreen } from "./useCloseScreen";
@@ -9,7 +9,6 @@ import { useActions, useRootState } from "./useRootState";
 const RETRYABLE_PROBLEMS: PurchaseProblem[] = ["offline", "slow", "unconfirmed", "payment_pending"];
 
 export function usePaywall() {
-  const { t } = useTranslation();
   const { buyPremium, loadOffer, restorePremium, showToast } = useActions();
   const closeScreen = useCloseScreen();
   const isPending = useRootState((state) => state.entitlement?.state === "pending");

@@ -1,11 +1,10 @@
 import type { Slip } from "@/domain/slip";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 import { selectLatestSlip } from "@/store/selectors";
 
 import { useActions, useRootStore } from "./useRootState";
 
 export function useSlipFeedback() {
-  const { t } = useTranslation();
   const store = useRootStore();
   const { requestConfirmation, runWrite, showToast, undoSlip } = useActions();
 

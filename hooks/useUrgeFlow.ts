@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import type { Craving } from "@/domain/craving";
 import { isTooLong, MAX_LENGTH } from "@/domain/text";
 import { selectSavedLine } from "@/domain/voice/lines";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 import { createUrgeFlowStore, selectBreathingSeconds } from "@/store/urgeFlowStore";
 
 import { useCloseScreen } from "./useCloseScreen";
@@ -18,7 +18,6 @@ export type UrgeFlow = ReturnType<typeof useUrgeFlow>;
 
 /** With `resumedCravingId`, the flow opens at the step that follows that craving's outcome. */
 export function useUrgeFlow(resumedCravingId: string | undefined) {
-  const { t } = useTranslation();
   const rootStore = useRootStore();
   const goal = useShownGoal();
   const write = useWrite();

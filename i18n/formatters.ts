@@ -4,7 +4,7 @@ import { splitHours } from "@/domain/streak";
 import { DAY_MS, getDayNumber, getWallClockMs, HOUR_MS, toLocalInstant, type LocalInstant } from "@/domain/time";
 import { isBuiltInTrigger } from "@/domain/triggers";
 
-import { i18n } from "./index";
+import { t } from "./index";
 
 export type Formatters = ReturnType<typeof createFormatters>;
 
@@ -67,18 +67,18 @@ function createFormatters({ languageTag, uses24HourClock, timeZone }: DeviceLoca
     formatDay,
     formatDate,
     formatDateTime: (at: number) =>
-      i18n.t("common.dateAtTime", { date: formatDate(at), time: formatTime(toLocalInstant(at, timeZone)) }),
+      t("common.dateAtTime", { date: formatDate(at), time: formatTime(toLocalInstant(at, timeZone)) }),
     formatWeekday: (dayNumber: number) => getDateFormat("weekday").format(dayNumber * DAY_MS),
     formatLongWeekday: (dayNumber: number) => getDateFormat("longWeekday").format(dayNumber * DAY_MS),
     formatMoney: (amount: number, currency: string) => getMoneyFormat(currency).format(amount),
-    formatBlockRange(blockIndex: number): string {
+    formatBlockRange: memoizeByKey((blockIndex: number) => {
       const range = `${formatHour(blockIndex * BLOCK_HOURS)}–${formatHour((blockIndex + 1) * BLOCK_HOURS)}`;
       return range.replace(REPEATED_DAY_PERIOD, "$1–$3$2").replace(/\s/g, "\u00A0");
-    },
+    }),
     formatBlockHeader(blockIndex: number): string {
       const hour = blockIndex * BLOCK_HOURS;
       if (is24HourClock()) return String(hour).padStart(2, "0");
-      return i18n.t(hour < 12 ? "weather.morningHour" : "weather.eveningHour", { hour: hour % 12 || 12 });
+      return t(hour < 12 ? "weather.morningHour" : "weather.eveningHour", { hour: hour % 12 || 12 });
     },
   };
 }
@@ -86,7 +86,7 @@ function createFormatters({ languageTag, uses24HourClock, timeZone }: DeviceLoca
 export const getFormatters = memoizeByKey(createFormatters);
 
 export function formatDuration(totalHours: number): string {
-  return i18n.t("common.daysAndHours", splitHours(totalHours));
+  return t("common.daysAndHours", splitHours(totalHours));
 }
 
 export function formatCountdown(seconds: number): string {
@@ -94,5 +94,5 @@ export function formatCountdown(seconds: number): string {
 }
 
 export function formatTrigger(trigger: string): string {
-  return isBuiltInTrigger(trigger) ? i18n.t(`craving.triggerNames.${trigger}`) : trigger;
+  return isBuiltInTrigger(trigger) ? t(`craving.triggerNames.${trigger}`) : trigger;
 }

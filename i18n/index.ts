@@ -2,7 +2,6 @@ import "@formatjs/intl-pluralrules/polyfill-force.js";
 import "@formatjs/intl-pluralrules/locale-data/en.js";
 
 import { createInstance } from "i18next";
-import { initReactI18next } from "react-i18next";
 
 import { en } from "./en";
 
@@ -17,9 +16,9 @@ declare module "i18next" {
   }
 }
 
-export const i18n = createInstance();
+const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: "en",
   resources: { en: { translation: en } },
   initAsync: false,
@@ -27,4 +26,5 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-export { useTranslation } from "react-i18next";
+/** The language never changes while the app runs, so components call this directly instead of subscribing. */
+export const t = i18n.t;

@@ -1,4 +1,4 @@
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 
 import type { SliceContext } from "./types";
 
@@ -53,8 +53,8 @@ export function createFeedbackSlice({ set, get }: SliceContext): FeedbackSlice {
     runWrite(write) {
       write().catch((error: unknown) => {
         const isDiskFull = get().handleDatabaseError(error) === "disk_full";
-        get().showToast(i18n.t(isDiskFull ? "problems.diskFull" : "problems.writeShort"), {
-          label: i18n.t("common.retry"),
+        get().showToast(t(isDiskFull ? "problems.diskFull" : "problems.writeShort"), {
+          label: t("common.retry"),
           onPress: () => get().runWrite(write),
         });
       });

@@ -6,7 +6,7 @@ import { moveStreakStart } from "@/db/streaks";
 import type { DatabaseTask } from "@/db/transaction";
 import type { Goal } from "@/domain/goal";
 import type { GoalInput } from "@/domain/goalForm";
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 
 import { selectCurrency, selectIsPremium } from "./selectors";
 import type { SliceContext } from "./types";
@@ -36,7 +36,7 @@ export function createGoalsSlice({ get }: SliceContext): GoalsSlice {
       const goal: Goal = {
         ...input,
         id,
-        label: input.label ?? i18n.t(`goals.kinds.${input.kind}`),
+        label: input.label ?? t(`goals.kinds.${input.kind}`),
         currency: selectCurrency(get()),
         active: true,
         archived: false,

@@ -3,7 +3,7 @@ import { shallow } from "zustand/shallow";
 import { planReminders, type Reminder } from "@/domain/reminders";
 import { createTaskQueue } from "@/domain/taskQueue";
 import { getDayNumber, toLocalInstant } from "@/domain/time";
-import { i18n } from "@/i18n";
+import { t } from "@/i18n";
 import type { NotificationPermission } from "@/services/notifications";
 
 import { selectIsPremium } from "./selectors";
@@ -19,7 +19,7 @@ export interface RemindersSlice {
   syncReminders(): Promise<void>;
 }
 
-const getReminderText = () => i18n.t("reminders.notification", { returnObjects: true });
+const getReminderText = () => t("reminders.notification", { returnObjects: true });
 
 export function createRemindersSlice({ set, get, services }: SliceContext): RemindersSlice {
   const enqueueTask = createTaskQueue();

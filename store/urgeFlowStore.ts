@@ -13,11 +13,10 @@ import type { RootStore } from "./types";
 export type UrgeStep = "loading" | "breathing" | "offer" | "outcome" | "help" | "details";
 
 export interface UrgeFlowState {
-  openedAt: number;
   step: UrgeStep;
   /** Seconds breathed in each round so far. */
   roundSeconds: number[];
-  /** Null until an outcome is chosen. Its note is as typed, and may be too long to store. */
+  /** Null until an outcome is stored. Its note is as typed, and may be too long to store. */
   craving: Craving | null;
   response: OutcomeResponse | null;
   goToStep(step: UrgeStep): void;
@@ -35,6 +34,9 @@ export const selectBreathingSeconds = (state: UrgeFlowState) =>
 
 /** Holds one pass through the urge flow. Every change to the craving is written as the whole record. */
 export function createUrgeFlowStore(rootStore: RootStore, initialStep: UrgeStep) {
+  const openedAt = Date.now();
+  /** Created once, so that a retry after a failure writes the same id. */
+  let initialCraving: Craving | undefined;
   let lastValidNote = "";
 
   function persistCraving(craving: Craving): Promise<void> {
@@ -69,7 +71,7 @@ export function createUrgeFlowStore(rootStore: RootStore, initialStep: UrgeStep)
 
     async function showResponse(goal: Goal, craving: Craving): Promise<void> {
       const response = await createResponse(goal, craving);
-      set({ response, step: craving.outcome === "undecided" ? "help" : "details" });
+      set({ craving, response, step: craving.outcome === "undecided" ? "help" : "details" });
     }
 
     async function loadStoredCraving(cravingId: string): Promise<void> {
@@ -77,12 +79,11 @@ export function createUrgeFlowStore(rootStore: RootStore, initialStep: UrgeStep)
       const craving = await rootStore.getState().loadCraving(cravingId);
       if (!craving || craving.goalId !== goal?.id || !canChangeOutcome(craving, Date.now())) return;
       lastValidNote = craving.note;
-      set({ craving, roundSeconds: [craving.breathingSeconds] });
+      set({ roundSeconds: [craving.breathingSeconds] });
       await showResponse(goal, craving);
     }
 
     return {
-      openedAt: Date.now(),
       step: initialStep,
       roundSeconds: [0],
       craving: null,
@@ -98,9 +99,9 @@ export function createUrgeFlowStore(rootStore: RootStore, initialStep: UrgeStep)
       },
 
       async chooseOutcome(goal, outcome) {
-        const baseCraving = get().craving ?? rootStore.getState().createCraving(goal.id, get().openedAt, outcome);
+        initialCraving ??= rootStore.getState().createCraving(goal.id, openedAt, outcome);
+        const baseCraving = get().craving ?? initialCraving;
         const craving = { ...baseCraving, outcome, breathingSeconds: selectBreathingSeconds(get()) };
-        set({ craving });
         await persistCraving(craving);
         await showResponse(goal, craving);
       },

@@ -7,10 +7,9 @@ import { HomeContent } from "@/components/home/HomeContent";
 import { TabScreen } from "@/components/shell/TabScreen";
 import { Button } from "@/components/ui/Button";
 import { useShownGoal } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export default function HomeRoute() {
-  const { t } = useTranslation();
   const goal = useShownGoal();
   return (
     <TabScreen

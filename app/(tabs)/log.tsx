@@ -2,10 +2,9 @@ import { NoGoal } from "@/components/goals/NoGoal";
 import { LogContent } from "@/components/log/LogContent";
 import { TabScreen } from "@/components/shell/TabScreen";
 import { useShownGoal } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export default function LogRoute() {
-  const { t } = useTranslation();
   const goal = useShownGoal();
   return (
     <TabScreen title={t("tabs.log")} isScrollable={!goal}>

@@ -3,10 +3,9 @@ import { DataSettings } from "@/components/settings/DataSettings";
 import { GoalSettings } from "@/components/settings/GoalSettings";
 import { PreferenceSettings } from "@/components/settings/PreferenceSettings";
 import { TabScreen } from "@/components/shell/TabScreen";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export default function SettingsRoute() {
-  const { t } = useTranslation();
   return (
     <TabScreen title={t("tabs.settings")}>
       <GoalSettings />

@@ -4,10 +4,9 @@ import { TabScreen } from "@/components/shell/TabScreen";
 import { WeatherContent } from "@/components/weather/WeatherContent";
 import { WeatherPreview } from "@/components/weather/WeatherPreview";
 import { useIsPremium, useShownGoal } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export default function WeatherRoute() {
-  const { t } = useTranslation();
   const goal = useShownGoal();
   const isPremium = useIsPremium();
   const unlockedContent = goal ? <WeatherContent key={goal.id} goalId={goal.id} /> : <NoGoal />;

@@ -6,10 +6,9 @@ import { GoalLimitNote } from "@/components/goals/GoalLimitNote";
 import { StackScreen } from "@/components/shell/StackScreen";
 import { Button } from "@/components/ui/Button";
 import { useGoals } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export default function GoalsRoute() {
-  const { t } = useTranslation();
   const goals = useGoals();
   return (
     <StackScreen

@@ -5,7 +5,7 @@ import { Heading } from "@/components/ui/Heading";
 import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/spacing";
 import type { BreathingFrame, BreathingPlan } from "@/domain/breathing";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { BreathingCircle, CORE_SCALE } from "./BreathingCircle";
 
@@ -23,7 +23,6 @@ interface BreathingGuideProps {
 
 /** The circle with its phase and count. Text too large for the circle's center moves above the circle. */
 export function BreathingGuide({ frame, plan, originAt }: BreathingGuideProps) {
-  const { t } = useTranslation();
   const window = useWindowDimensions();
   const [isLabelInside, setIsLabelInside] = useState(true);
   const size = Math.floor(Math.min(MAX_SIZE, window.width - 2 * SPACE.lg, window.height * MAX_HEIGHT_FRACTION));

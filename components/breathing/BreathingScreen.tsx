@@ -13,7 +13,7 @@ import type { GoalKind } from "@/domain/goal";
 import { selectBreathingLine } from "@/domain/voice/lines";
 import { useBreathing, type BreathingOptions } from "@/hooks/useBreathing";
 import { useRotatingLine } from "@/hooks/useRotatingLine";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 import { formatCountdown } from "@/i18n/formatters";
 
 import { BreathingGuide } from "./BreathingGuide";
@@ -29,7 +29,6 @@ interface BreathingScreenProps extends BreathingOptions {
 }
 
 export function BreathingScreen({ kind, onClose, renderExtraAction, ...options }: BreathingScreenProps) {
-  const { t } = useTranslation();
   const { frame, plan, originAt, minutes, pause, resume, changeLength } = useBreathing(options);
   const lineId = useRotatingLine(
     (history) => selectBreathingLine(kind, history),

@@ -1,9 +1,8 @@
 import { Segments } from "@/components/ui/Segments";
 import { BREATHING_MINUTES, type BreathingMinutes } from "@/domain/breathing";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export function LengthControl(props: { value: BreathingMinutes; onChange: (minutes: BreathingMinutes) => void }) {
-  const { t } = useTranslation();
   return (
     <Segments
       {...props}

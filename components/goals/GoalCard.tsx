@@ -9,11 +9,10 @@ import { getStreakHours } from "@/domain/streak";
 import { useNow } from "@/hooks/useClock";
 import { useActions, useIsPremium, useLatestSlip, useSetting } from "@/hooks/useRootState";
 import { useSlipFeedback } from "@/hooks/useSlipFeedback";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 import { formatDuration } from "@/i18n/formatters";
 
 export function GoalCard({ goal }: { goal: Goal }) {
-  const { t } = useTranslation();
   const { changeGoal, runWrite } = useActions();
   const streak = formatDuration(getStreakHours(goal.startAt, useNow()));
   const activity = t(goal.active ? "goals.status.active" : "goals.status.inactive");
@@ -41,7 +40,6 @@ export function GoalCard({ goal }: { goal: Goal }) {
 }
 
 function GoalActions({ goal }: { goal: Goal }) {
-  const { t } = useTranslation();
   const { changeGoal, runWrite, showGoal } = useActions();
   const { offerUndo } = useSlipFeedback();
   const latestSlip = useLatestSlip(goal.id);

@@ -8,12 +8,11 @@ import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useGoalForm } from "@/hooks/useGoalForm";
 import { useActions, useLatestSlip } from "@/hooks/useRootState";
 import { useWrite } from "@/hooks/useWrite";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { CostFields, LabelField, OwnWordsField, StartField } from "./GoalFields";
 
 export function GoalEditor({ goal, isOwnWordsOnly }: { goal: Goal; isOwnWordsOnly?: boolean }) {
-  const { t } = useTranslation();
   const { changeGoal, showToast } = useActions();
   const latestSlip = useLatestSlip(goal.id);
   const write = useWrite();

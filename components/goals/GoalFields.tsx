@@ -15,12 +15,11 @@ import { GOAL_KINDS, isSubstance, type GoalKind } from "@/domain/goal";
 import type { GoalFormError, GoalFormValues } from "@/domain/goalForm";
 import { MAX_LENGTH } from "@/domain/text";
 import type { GoalForm } from "@/hooks/useGoalForm";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 const KIND_ICONS = { smoking: CigaretteOff, vaping: CloudFog, no_contact: MessageCircleOff, other: Compass };
 
 function useGoalField<Name extends keyof GoalFormValues>(form: GoalForm, name: Name) {
-  const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name });
   const errorKey = fieldState.error?.message as GoalFormError | undefined;
   return {
@@ -40,7 +39,6 @@ function useGoalTextField(form: GoalForm, name: "label" | "dailyCost" | "unitsPe
 }
 
 export function KindField({ form }: { form: GoalForm }) {
-  const { t } = useTranslation();
   const { value, error, onChange } = useGoalField(form, "kind");
   return (
     <Field label={t("goals.kind")} error={error}>
@@ -63,7 +61,6 @@ export function KindField({ form }: { form: GoalForm }) {
 }
 
 export function LabelField({ form, autoFocus }: { form: GoalForm; autoFocus?: boolean }) {
-  const { t } = useTranslation();
   const field = useGoalTextField(form, "label");
   return (
     <FreeTextField
@@ -78,12 +75,10 @@ export function LabelField({ form, autoFocus }: { form: GoalForm; autoFocus?: bo
 }
 
 export function StartField({ form, minimum }: { form: GoalForm; minimum?: number }) {
-  const { t } = useTranslation();
   return <DateTimeField {...useGoalField(form, "startAt")} label={t("goals.startAt")} minimum={minimum} />;
 }
 
 export function CostFields({ form, kind, currency }: { form: GoalForm; kind: GoalKind; currency: string }) {
-  const { t } = useTranslation();
   const dailyCost = useGoalTextField(form, "dailyCost");
   const unitsPerDay = useGoalTextField(form, "unitsPerDay");
   return (
@@ -107,7 +102,6 @@ export function CostFields({ form, kind, currency }: { form: GoalForm; kind: Goa
 }
 
 export function OwnWordsField({ form, name }: { form: GoalForm; name: "reason" | "plan" }) {
-  const { t } = useTranslation();
   const field = useGoalTextField(form, name);
   return (
     <FreeTextField

@@ -1,9 +1,8 @@
 import { Text } from "@/components/ui/Text";
 import { useIsPremium } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export function GoalLimitNote() {
-  const { t } = useTranslation();
   if (useIsPremium()) return null;
   return (
     <Text variant="detail" color="inkSoft">

@@ -13,13 +13,12 @@ import { Touchable } from "@/components/ui/Touchable";
 import { SPACE } from "@/constants/spacing";
 import type { Goal } from "@/domain/goal";
 import { useActions, useGoals } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { GoalLimitNote } from "./GoalLimitNote";
 
 /** Home's title. With more than one goal it opens a sheet to switch between them. */
 export function GoalSwitcher({ shownGoal }: { shownGoal: Goal }) {
-  const { t } = useTranslation();
   const { runWrite, showGoal } = useActions();
   const goals = useGoals().filter((goal) => !goal.archived);
   const [isOpen, setIsOpen] = useState(false);

@@ -17,11 +17,10 @@ import { useNow } from "@/hooks/useClock";
 import { useFocusedQuery } from "@/hooks/useFocusedQuery";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useActions } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 import { formatDuration } from "@/i18n/formatters";
 
 export function MilestonesScreen({ goal }: { goal: Goal }) {
-  const { t } = useTranslation();
   const { loadStreakHistory } = useActions();
   const query = useFocusedQuery(useCallback(() => loadStreakHistory(goal.id), [goal.id, loadStreakHistory]));
 
@@ -44,7 +43,6 @@ export function MilestonesScreen({ goal }: { goal: Goal }) {
 }
 
 function StreakTotals({ goal, slips }: { goal: Goal; slips: Slip[] }) {
-  const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const now = useNow();
   const { longestHours, totalSaved } = summarizeStreaks(goal, slips, now);
@@ -69,7 +67,6 @@ function StreakTotals({ goal, slips }: { goal: Goal; slips: Slip[] }) {
 }
 
 function MilestoneRow({ goal, milestone, hits }: { goal: Goal; milestone: Milestone; hits: MilestoneHit[] }) {
-  const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const now = useNow();
   const streakHours = getStreakHours(goal.startAt, now);

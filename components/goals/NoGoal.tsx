@@ -3,10 +3,9 @@ import Compass from "lucide-react-native/icons/compass";
 
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export function NoGoal() {
-  const { t } = useTranslation();
   return (
     <EmptyState icon={Compass} title={t("goals.empty.title")} body={t("goals.empty.body")}>
       <Button label={t("goals.add")} variant="secondary" onPress={() => router.navigate("/goals/new")} />

@@ -12,10 +12,9 @@ import { useActions } from "@/hooks/useRootState";
 import { useServices } from "@/hooks/useServices";
 import { useSlipFeedback } from "@/hooks/useSlipFeedback";
 import { useWrite } from "@/hooks/useWrite";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export function ResetStreakScreen({ goal }: { goal: Goal }) {
-  const { t } = useTranslation();
   const { device } = useServices();
   const { resetStreak, showToast } = useActions();
   const { showResetToast } = useSlipFeedback();

@@ -8,10 +8,9 @@ import { ListRow } from "@/components/ui/ListRow";
 import type { Craving, Outcome } from "@/domain/craving";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useActions } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export function FollowUpCard({ craving }: { craving: Craving }) {
-  const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { changeGoal, runWrite, saveCraving } = useActions();
 

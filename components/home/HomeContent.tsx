@@ -14,7 +14,7 @@ import { useNow, useTodayNumber } from "@/hooks/useClock";
 import { useFocusedQuery } from "@/hooks/useFocusedQuery";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useActions } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 import { formatDuration } from "@/i18n/formatters";
 
 import { FollowUpCard } from "./FollowUpCard";
@@ -22,7 +22,6 @@ import { MilestoneCard } from "./MilestoneCard";
 import { OwnWordsPrompt } from "./OwnWordsPrompt";
 
 export function HomeContent({ goal }: { goal: Goal }) {
-  const { t } = useTranslation();
   const { loadFollowUpCraving, loadGoalActivity } = useActions();
   const now = useNow();
   const todayNumber = useTodayNumber();
@@ -56,7 +55,6 @@ export function HomeContent({ goal }: { goal: Goal }) {
 }
 
 function StreakSummary({ goal, activity, streakHours }: { goal: Goal; activity: GoalActivity; streakHours: number }) {
-  const { t } = useTranslation();
   const { formatDateTime, formatMoney } = useFormatters();
   const moneySaved = getMoneySaved(goal, streakHours);
   return (

@@ -8,11 +8,10 @@ import { Meter } from "@/components/ui/Meter";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { getAdjacentMilestones, type Milestone } from "@/domain/milestones";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 import { formatDuration } from "@/i18n/formatters";
 
 export function MilestoneCard({ streakHours }: { streakHours: number }) {
-  const { t } = useTranslation();
   const { last, next } = getAdjacentMilestones(streakHours);
   const getName = (milestone: Milestone) => t(`milestones.names.${milestone.id}`);
   const caption = last ? t("milestones.lastReached", { name: getName(last) }) : t("milestones.title");

@@ -8,10 +8,9 @@ import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { SPACE } from "@/constants/spacing";
 import { useActions } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export function OwnWordsPrompt({ goalId }: { goalId: string }) {
-  const { t } = useTranslation();
   const { changeGoal, runWrite } = useActions();
   return (
     <Card style={styles.card}>

@@ -13,7 +13,7 @@ import { applyPickedTime, projectToTimeZone } from "@/domain/time";
 import { useNow } from "@/hooks/useClock";
 import { useCravingEditor } from "@/hooks/useCravingEditor";
 import { useLocale } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export function CravingEditor({
   goal,
@@ -24,7 +24,6 @@ export function CravingEditor({
   initialCraving: Craving;
   isNew?: boolean;
 }) {
-  const { t } = useTranslation();
   const { timeZone } = useLocale();
   const now = useNow();
   const editor = useCravingEditor(goal, initialCraving);

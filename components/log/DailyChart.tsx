@@ -9,13 +9,12 @@ import { SPACE } from "@/constants/spacing";
 import type { Patterns } from "@/domain/patterns";
 import { useFormatters } from "@/hooks/useFormatters";
 import { usePalette } from "@/hooks/usePalette";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 const MAX_BAR_HEIGHT = 112;
 const MAX_LABELED_BARS = 7;
 
 export function DailyChart({ days }: Pick<Patterns, "days">) {
-  const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const palette = usePalette();
   const maxCount = Math.max(...days.map((day) => day.count));

@@ -13,10 +13,9 @@ import type { UnsentDraft } from "@/domain/draft";
 import { useFocusedQuery } from "@/hooks/useFocusedQuery";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useActions } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export function DraftsScreen({ goalId }: { goalId: string }) {
-  const { t } = useTranslation();
   const { loadDrafts } = useActions();
   const query = useFocusedQuery(useCallback(() => loadDrafts(goalId), [goalId, loadDrafts]));
   return (
@@ -35,7 +34,6 @@ export function DraftsScreen({ goalId }: { goalId: string }) {
 }
 
 function DraftCard({ draft }: { draft: UnsentDraft }) {
-  const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { confirmDeletion, removeDraft } = useActions();
   const [isRevealed, setIsRevealed] = useState(false);

@@ -17,11 +17,14 @@ import type { Goal } from "@/domain/goal";
 import type { LogRow } from "@/domain/logEntries";
 import { useLogRows } from "@/hooks/useLogRows";
 import { usePalette } from "@/hooks/usePalette";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { DayHeader, EntryRow } from "./EntryRow";
 
 const ADD_BUTTON_SIZE = 56;
+
+/** By default FlashList fills its first screen two rows at a time, with a layout pass after each pair. */
+const FIRST_SCREEN_IN_ONE_PASS = { initialDrawBatchSize: 12 };
 
 const getRowKey = (row: LogRow) => row.key;
 const getRowType = (row: LogRow) => (row.type === "day" ? row.type : row.entry.type);
@@ -29,7 +32,6 @@ const renderRow = ({ item }: { item: LogRow }) =>
   item.type === "day" ? <DayHeader dayNumber={item.dayNumber} /> : <EntryRow row={item} />;
 
 export function EntryList({ goal }: { goal: Goal }) {
-  const { t } = useTranslation();
   const palette = usePalette();
   const { query, rows, loadNextPage } = useLogRows(goal.id);
 
@@ -48,6 +50,7 @@ export function EntryList({ goal }: { goal: Goal }) {
             renderItem={renderRow}
             keyExtractor={getRowKey}
             getItemType={getRowType}
+            overrideProps={FIRST_SCREEN_IN_ONE_PASS}
             onEndReached={loadNextPage}
             onEndReachedThreshold={2}
             maintainVisibleContentPosition={NO_ANCHORING}

@@ -19,11 +19,10 @@ import { useFormatters } from "@/hooks/useFormatters";
 import { usePalette } from "@/hooks/usePalette";
 import { useLatestSlip } from "@/hooks/useRootState";
 import { useSlipFeedback } from "@/hooks/useSlipFeedback";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 import { formatTrigger } from "@/i18n/formatters";
 
 export function DayHeader({ dayNumber }: { dayNumber: number }) {
-  const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const daysAgo = useTodayNumber() - dayNumber;
   const title = [t("common.today"), t("common.yesterday")][daysAgo] ?? formatDay(dayNumber);
@@ -48,7 +47,6 @@ export function EntryRow({ row }: { row: Extract<LogRow, { type: "entry" }> }) {
 }
 
 function CravingEntry({ craving }: { craving: Craving }) {
-  const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const palette = usePalette();
   const intensity = t(`craving.intensities.${craving.intensity}`);
@@ -79,7 +77,6 @@ function CravingEntry({ craving }: { craving: Craving }) {
 }
 
 function SlipEntry({ slip }: { slip: Slip }) {
-  const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { offerUndo } = useSlipFeedback();
   const isLatest = useLatestSlip(slip.goalId)?.id === slip.id;

@@ -6,7 +6,7 @@ import { Column } from "@/components/ui/Layout";
 import { Segments } from "@/components/ui/Segments";
 import { SPACE } from "@/constants/spacing";
 import type { Goal } from "@/domain/goal";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { EntryList } from "./EntryList";
 import { PatternsView } from "./PatternsView";
@@ -14,7 +14,6 @@ import { PatternsView } from "./PatternsView";
 const VIEWS = ["entries", "patterns"] as const;
 
 export function LogContent({ goal }: { goal: Goal }) {
-  const { t } = useTranslation();
   const [view, setView] = useState<(typeof VIEWS)[number]>("entries");
   return (
     <>

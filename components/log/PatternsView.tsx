@@ -16,13 +16,12 @@ import { PATTERN_DAY_COUNTS, type PatternDayCount, type Patterns } from "@/domai
 import { useTodayNumber } from "@/hooks/useClock";
 import { useFocusedQuery } from "@/hooks/useFocusedQuery";
 import { useActions, useIsPremium } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 import { formatTrigger } from "@/i18n/formatters";
 
 import { DailyChart } from "./DailyChart";
 
 export function PatternsView({ goalId }: { goalId: string }) {
-  const { t } = useTranslation();
   const isPremium = useIsPremium();
   const [dayCount, setDayCount] = useState<PatternDayCount>(7);
   return (
@@ -53,7 +52,6 @@ function PatternsQuery({ goalId, dayCount }: { goalId: string; dayCount: Pattern
 }
 
 function PatternCards({ patterns }: { patterns: Patterns }) {
-  const { t } = useTranslation();
   const { days, cravingCount, resistedCount, decidedCount, resistedPercent, topTriggers } = patterns;
   if (cravingCount === 0)
     return <EmptyState icon={ChartColumn} title={t("patterns.empty.title")} body={t("patterns.empty.body")} />;

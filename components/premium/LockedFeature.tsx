@@ -3,10 +3,9 @@ import Lock from "lucide-react-native/icons/lock";
 
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export function LockedFeature({ title, body }: { title: string; body: string }) {
-  const { t } = useTranslation();
   return (
     <EmptyState icon={Lock} title={title} body={body}>
       <Button label={t("common.unlock")} onPress={() => router.navigate("/paywall")} />

@@ -13,7 +13,7 @@ import { Spinner } from "@/components/ui/Spinner";
 import { Text } from "@/components/ui/Text";
 import { usePaywall } from "@/hooks/usePaywall";
 import { useIsPremium } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 const BENEFITS = [
   { key: "weather", icon: CloudSun },
@@ -23,7 +23,6 @@ const BENEFITS = [
 ] as const;
 
 export function PaywallScreen() {
-  const { t } = useTranslation();
   const isPremium = useIsPremium();
   return (
     <StackScreen hasGradient title={t("premium.title")} body={t(isPremium ? "premium.unlocked" : "premium.body")}>
@@ -47,7 +46,6 @@ export function PaywallScreen() {
 }
 
 function PurchaseControls() {
-  const { t } = useTranslation();
   const { price, problem, isBusy, canBuy, canRetry, buyPremium, restorePremium, retryRequest } = usePaywall();
   return (
     <Column>

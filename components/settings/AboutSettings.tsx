@@ -5,12 +5,11 @@ import { SupportRow } from "@/components/support/SupportRow";
 import { ListRow } from "@/components/ui/ListRow";
 import { useRootState } from "@/hooks/useRootState";
 import { useServices } from "@/hooks/useServices";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { SettingsSection } from "./SettingsSection";
 
 export function AboutSettings() {
-  const { t } = useTranslation();
   const { appVersion } = useServices().device.getVersions();
   const entitlementState = useRootState((state) => state.entitlement?.state ?? "none");
   return (

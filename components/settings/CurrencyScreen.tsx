@@ -10,10 +10,9 @@ import { TextField } from "@/components/ui/TextField";
 import { searchCurrencies } from "@/domain/currencies";
 import { useCloseScreen } from "@/hooks/useCloseScreen";
 import { useActions, useCurrency } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export function CurrencyScreen() {
-  const { t } = useTranslation();
   const { changeCurrency, runWrite, showToast } = useActions();
   const currentCode = useCurrency();
   const closeScreen = useCloseScreen();

@@ -8,12 +8,11 @@ import { ListRow, SwitchRow } from "@/components/ui/ListRow";
 import { useCanExport } from "@/hooks/useCanExport";
 import { useFocusedQuery } from "@/hooks/useFocusedQuery";
 import { useActions, useSetting } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { SettingsSection } from "./SettingsSection";
 
 export function DataSettings() {
-  const { t } = useTranslation();
   const { confirmDeletion, deleteAllData, runWrite, setCrashReportsOn } = useActions();
   const crashReportsOn = useSetting("crashReportsOn");
   const canExport = useCanExport();
@@ -46,7 +45,6 @@ export function DataSettings() {
 }
 
 function ShareCrashReportsRow() {
-  const { t } = useTranslation();
   const { loadCrashReports, runWrite, shareCrashReports } = useActions();
   const count = useFocusedQuery(loadCrashReports).data?.length ?? 0;
   return (

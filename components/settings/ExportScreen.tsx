@@ -11,10 +11,9 @@ import { ListRow, SwitchRow } from "@/components/ui/ListRow";
 import { Notice } from "@/components/ui/Notice";
 import { useCanExport } from "@/hooks/useCanExport";
 import { useActions, useGoals } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export function ExportScreen() {
-  const { t } = useTranslation();
   if (useCanExport()) return <ExportForm />;
   return (
     <StackScreen title={t("backup.export")}>
@@ -24,7 +23,6 @@ export function ExportScreen() {
 }
 
 function ExportForm() {
-  const { t } = useTranslation();
   const { exportBackup, handleDatabaseError } = useActions();
   const canHaveDrafts = useGoals().some((goal) => goal.kind === "no_contact");
   const [includeDrafts, setIncludeDrafts] = useState(false);

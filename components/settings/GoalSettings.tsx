@@ -4,13 +4,12 @@ import Compass from "lucide-react-native/icons/compass";
 
 import { ListRow } from "@/components/ui/ListRow";
 import { useCurrency } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { ReminderRow } from "./ReminderRow";
 import { SettingsSection } from "./SettingsSection";
 
 export function GoalSettings() {
-  const { t } = useTranslation();
   const currency = useCurrency();
   return (
     <SettingsSection title={t("settings.sections.goals")}>

@@ -5,12 +5,11 @@ import { ListRow, SwitchRow } from "@/components/ui/ListRow";
 import { Segments } from "@/components/ui/Segments";
 import { APPEARANCES, type Settings } from "@/domain/settings";
 import { useActions, useSetting } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { SettingsSection } from "./SettingsSection";
 
 export function PreferenceSettings() {
-  const { t } = useTranslation();
   const { runWrite, updateSettings } = useActions();
   const breathingMinutes = useSetting("breathingMinutes");
   const hapticsOn = useSetting("hapticsOn");

@@ -5,10 +5,9 @@ import { ListRow, SwitchRow } from "@/components/ui/ListRow";
 import { useNow } from "@/hooks/useClock";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useActions, useIsPremium, useRootState, useSetting } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export function ReminderRow() {
-  const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { disableReminders, enableReminders, runWrite } = useActions();
   const isPremium = useIsPremium();

@@ -2,10 +2,9 @@ import { router } from "expo-router";
 import Wind from "lucide-react-native/icons/wind";
 
 import { Button } from "@/components/ui/Button";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export function BreatheButton() {
-  const { t } = useTranslation();
   return (
     <Button
       label={t("common.breathe")}

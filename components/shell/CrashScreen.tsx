@@ -2,13 +2,12 @@ import type { ErrorBoundaryProps } from "expo-router";
 import { useEffect } from "react";
 
 import { useActions } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { LaunchGate } from "./LaunchGate";
 import { ProblemScreen } from "./ProblemScreen";
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
-  const { t } = useTranslation();
   const { recordCrash } = useActions();
   useEffect(() => void recordCrash(error), [error, recordCrash]);
   return (

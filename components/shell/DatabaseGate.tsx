@@ -2,13 +2,12 @@ import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { useActions, useRootState } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { ProblemScreen } from "./ProblemScreen";
 
 /** Renders `children`, or the reason that the database cannot be used. */
 export function DatabaseGate({ children }: { children: ReactNode }) {
-  const { t } = useTranslation();
   const status = useRootState((state) => state.databaseStatus);
   const { confirmDeletion, deleteHistory, openDatabase } = useActions();
   if (status === "ready" || status === "opening") return children;

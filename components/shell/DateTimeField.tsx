@@ -6,7 +6,7 @@ import { useFormatters } from "@/hooks/useFormatters";
 import { useActiveColorScheme, usePalette } from "@/hooks/usePalette";
 import { useLocale } from "@/hooks/useRootState";
 import { useServices } from "@/hooks/useServices";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 interface DateTimeFieldProps {
   label: string;
@@ -18,7 +18,6 @@ interface DateTimeFieldProps {
 }
 
 export function DateTimeField({ label, value, minimum, error, onChange }: DateTimeFieldProps) {
-  const { t } = useTranslation();
   const { DateTimeInput } = useServices();
   const { formatDate, formatTime } = useFormatters();
   const locale = useLocale();

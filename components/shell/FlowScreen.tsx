@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Layout";
 import { Screen, type ScreenProps } from "@/components/ui/Screen";
 import { StepTransition } from "@/components/ui/StepTransition";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { NavigationButton } from "./NavigationButton";
 
@@ -18,7 +18,6 @@ interface FlowScreenProps extends Pick<ScreenProps, "children" | "footer" | "has
 
 /** The frame of every step of the urge flow, with support one tap away. */
 export function FlowScreen({ onClose, onBack, onOpenSupport, ...props }: FlowScreenProps) {
-  const { t } = useTranslation();
   const [isSupportOpen, setIsSupportOpen] = useState(false);
 
   function openSupport(): void {

@@ -4,10 +4,9 @@ import { StyleSheet } from "react-native";
 
 import { IconButton } from "@/components/ui/Button";
 import { SPACE } from "@/constants/spacing";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export function NavigationButton({ action, onPress }: { action: "back" | "close"; onPress: () => void }) {
-  const { t } = useTranslation();
   return (
     <IconButton
       label={t(`common.${action}`)}

@@ -4,12 +4,11 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { useGoHome } from "@/hooks/useCloseScreen";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { BreatheButton } from "./BreatheButton";
 
 export function NotFoundScreen() {
-  const { t } = useTranslation();
   const goHome = useGoHome();
   return (
     <Screen hasGradient footer={<Button label={t("common.goHome")} onPress={goHome} />}>

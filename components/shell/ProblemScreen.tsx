@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { Heading } from "@/components/ui/Heading";
 import { Column, Spacer } from "@/components/ui/Layout";
 import { useSetting } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { FlowScreen } from "./FlowScreen";
 
@@ -19,7 +19,6 @@ interface ProblemScreenProps {
 
 /** Offers breathing and support without the router or the database, either of which may be the problem. */
 export function ProblemScreen({ title, body, onRetry, children }: ProblemScreenProps) {
-  const { t } = useTranslation();
   const minutes = useSetting("breathingMinutes");
   const [isBreathing, setIsBreathing] = useState(false);
 

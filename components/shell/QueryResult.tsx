@@ -5,11 +5,10 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Spinner } from "@/components/ui/Spinner";
 import type { Query } from "@/hooks/useFocusedQuery";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 /** Renders the loading and error states of `query`, and `children` once it has data. */
 export function QueryResult<Data>({ query, children }: { query: Query<Data>; children: (data: Data) => ReactNode }) {
-  const { t } = useTranslation();
   if (query.hasError) {
     return (
       <EmptyState icon={CloudOff} title={t("problems.read.title")} body={t("problems.read.body")}>

@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 
+import { BreathingPreload } from "@/components/breathing/BreathingPreload";
 import { DURATION_MS } from "@/constants/durations";
 import { useBackgroundTasks } from "@/hooks/useBackgroundTasks";
 import { useActiveColorScheme, usePalette } from "@/hooks/usePalette";
@@ -52,6 +53,7 @@ export function RootNavigator() {
         <Stack.Screen name="breathe" options={FLOW_OPTIONS} />
       </Stack>
       <FeedbackHost />
+      <BreathingPreload />
     </>
   );
 }

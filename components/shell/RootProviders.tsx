@@ -1,10 +1,8 @@
 import { useEffect, type ReactNode } from "react";
-import { I18nextProvider } from "react-i18next";
 import { useColorScheme } from "react-native";
 import { useStore } from "zustand";
 
 import { ColorSchemeContext, RootStoreContext, ServicesContext } from "@/hooks/contexts";
-import { i18n } from "@/i18n";
 import type { Services } from "@/services/types";
 import type { RootStore } from "@/store/types";
 
@@ -22,9 +20,7 @@ export function RootProviders({ services, store, children }: RootProvidersProps)
   return (
     <ServicesContext value={services}>
       <RootStoreContext value={store}>
-        <ColorSchemeContext value={appearance === "system" ? systemScheme : appearance}>
-          <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
-        </ColorSchemeContext>
+        <ColorSchemeContext value={appearance === "system" ? systemScheme : appearance}>{children}</ColorSchemeContext>
       </RootStoreContext>
     </ServicesContext>
   );

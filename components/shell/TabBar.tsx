@@ -11,7 +11,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { RADIUS } from "@/constants/radii";
 import { SPACE } from "@/constants/spacing";
 import { usePalette } from "@/hooks/usePalette";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 const TABS = [
   { name: "index", icon: House },
@@ -21,7 +21,6 @@ const TABS = [
 ] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useTranslation();
   const palette = usePalette();
   const barStyle = { backgroundColor: palette.card, borderColor: palette.line, paddingBottom: insets.bottom };
 

@@ -1,10 +1,9 @@
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import type { WriteFailure } from "@/hooks/useWrite";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export function WriteNotice({ failure }: { failure: WriteFailure | null }) {
-  const { t } = useTranslation();
   if (!failure) return null;
   const advice = failure.problem === "disk_full" ? ` ${t("problems.diskFull")}` : "";
   return <Notice message={t("problems.write") + advice} onRetry={failure.retry} />;
@@ -18,7 +17,6 @@ interface SubmitButtonProps {
 
 /** After a failed write, the button gives way to a notice whose Retry submits the form's current values. */
 export function SubmitButton({ label, failure, onSubmit }: SubmitButtonProps) {
-  const { t } = useTranslation();
   if (failure) return <WriteNotice failure={{ ...failure, retry: onSubmit }} />;
   return <Button label={label ?? t("common.save")} onPress={onSubmit} />;
 }

@@ -3,13 +3,12 @@ import { countCodePoints } from "@/domain/text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useShownGoal } from "@/hooks/useRootState";
 import { useSelfHarmCheck } from "@/hooks/useSelfHarmCheck";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { SupportCard } from "./SupportCard";
 
 /** The field for all of the user's own text: it counts code points, never truncates, and offers support in place. */
 export function FreeTextField({ value, maxLength, error, ...props }: TextFieldProps & { maxLength: number }) {
-  const { t } = useTranslation();
   const goal = useShownGoal();
   const length = countCodePoints(value);
   const showsSupport = useSelfHarmCheck(value);

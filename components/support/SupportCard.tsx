@@ -13,10 +13,9 @@ import type { GoalKind } from "@/domain/goal";
 import { getSupportContacts, HELPLINE_DIRECTORY_HOST, isSupportRegion, type SupportContact } from "@/domain/support";
 import { useLocale } from "@/hooks/useRootState";
 import { useServices } from "@/hooks/useServices";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export function SupportCard({ kind }: { kind: GoalKind | undefined }) {
-  const { t } = useTranslation();
   const { regionCode } = useLocale();
 
   function getContactLabel({ category, note }: SupportContact): string {
@@ -51,7 +50,6 @@ function ContactLinks({
   isWebsite,
   acceptsTexts,
 }: Omit<SupportContact, "category"> & { label: string }) {
-  const { t } = useTranslation();
   const { links } = useServices();
   const [hasError, setHasError] = useState(false);
   const buttonProps = { variant: "quiet", size: "pill", accessibilityHint: label } as const;

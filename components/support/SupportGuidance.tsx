@@ -1,10 +1,9 @@
 import { Card } from "@/components/ui/Card";
 import { SectionHeading } from "@/components/ui/Heading";
 import { Text } from "@/components/ui/Text";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export function SupportGuidance() {
-  const { t } = useTranslation();
   return (
     <Card>
       <SectionHeading title={t("support.guidanceTitle")} />

@@ -3,12 +3,11 @@ import { useState } from "react";
 
 import { ListRow } from "@/components/ui/ListRow";
 import type { GoalKind } from "@/domain/goal";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { SupportSheet } from "./SupportSheet";
 
 export function SupportRow({ kind }: { kind?: GoalKind }) {
-  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

@@ -1,14 +1,13 @@
 import { Sheet } from "@/components/ui/Sheet";
 import type { GoalKind } from "@/domain/goal";
 import { useShownGoal } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { SupportCard } from "./SupportCard";
 import { SupportGuidance } from "./SupportGuidance";
 
 /** The full support page. `kind` defaults to the shown goal's. */
 export function SupportSheet({ kind, onClose }: { kind?: GoalKind; onClose: () => void }) {
-  const { t } = useTranslation();
   const shownGoal = useShownGoal();
   return (
     <Sheet title={t("support.pageTitle")} onClose={onClose}>

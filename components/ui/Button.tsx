@@ -1,4 +1,3 @@
-import type { LucideIcon } from "lucide-react-native";
 import { StyleSheet } from "react-native";
 
 import type { ColorRole } from "@/constants/colors";
@@ -7,7 +6,7 @@ import { MIN_SIZE } from "@/constants/sizes";
 import { SPACE } from "@/constants/spacing";
 import { usePalette } from "@/hooks/usePalette";
 
-import { Icon } from "./Icon";
+import { Icon, type IconSource } from "./Icon";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 
@@ -30,7 +29,7 @@ const TEXT_VARIANT_BY_SIZE = {
 
 interface ButtonProps extends Omit<TouchableProps, "children"> {
   label: string;
-  icon?: LucideIcon;
+  icon?: IconSource;
   variant?: Variant;
   size?: keyof typeof TEXT_VARIANT_BY_SIZE;
   /** Shares a Row equally with one other button. */
@@ -62,7 +61,7 @@ export function Button({ label, icon, variant = "primary", size = "medium", isPa
 
 interface IconButtonProps extends Omit<TouchableProps, "children"> {
   label: string;
-  icon: LucideIcon;
+  icon: IconSource;
   color?: ColorRole;
 }
 

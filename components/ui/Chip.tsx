@@ -1,4 +1,3 @@
-import type { LucideIcon } from "lucide-react-native";
 import Check from "lucide-react-native/icons/check";
 import { StyleSheet } from "react-native";
 
@@ -6,7 +5,7 @@ import { RADIUS } from "@/constants/radii";
 import { SPACE } from "@/constants/spacing";
 import { usePalette } from "@/hooks/usePalette";
 
-import { Icon } from "./Icon";
+import { Icon, type IconSource } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -14,7 +13,7 @@ interface ChipProps {
   label: string;
   /** Makes the chip a checkbox. Without it, the chip is a button. */
   isChecked?: boolean;
-  icon?: LucideIcon;
+  icon?: IconSource;
   onPress: () => void;
 }
 

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS } from "@/constants/radii";
 import { SPACE } from "@/constants/spacing";
 import { usePalette } from "@/hooks/usePalette";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { Button } from "./Button";
 import { Card } from "./Card";
@@ -29,7 +29,6 @@ export function ConfirmDialog({
   isDestructive,
   onAnswer,
 }: ConfirmDialogProps) {
-  const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const padding = { paddingTop: insets.top + SPACE.lg, paddingBottom: insets.bottom + SPACE.lg };

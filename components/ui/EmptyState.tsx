@@ -1,15 +1,14 @@
-import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { SPACE } from "@/constants/spacing";
 
-import { IconTile } from "./Icon";
+import { IconTile, type IconSource } from "./Icon";
 import { Column } from "./Layout";
 import { Text } from "./Text";
 
 interface EmptyStateProps {
-  icon: LucideIcon;
+  icon: IconSource;
   title: string;
   body?: string;
   /** The next actions. */

@@ -1,26 +1,24 @@
-import type { LucideIcon } from "lucide-react-native";
-import { StyleSheet, View } from "react-native";
+import { memo, type ComponentType } from "react";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import type { ColorRole } from "@/constants/colors";
 import { RADIUS } from "@/constants/radii";
 import { ICON_SIZE, MIN_SIZE } from "@/constants/sizes";
 import { usePalette } from "@/hooks/usePalette";
 
+export type IconSource = ComponentType<{ color: string; size: number; style: ViewStyle }>;
+
 interface IconProps {
-  source: LucideIcon;
+  source: IconSource;
   color?: ColorRole;
   size?: keyof typeof ICON_SIZE;
 }
 
 /** Decorative: the text or label beside it carries the meaning. */
-export function Icon({ source: Source, color = "brand", size = "md" }: IconProps) {
+export const Icon = memo(function Icon({ source: Source, color = "brand", size = "md" }: IconProps) {
   const palette = usePalette();
-  return (
-    <View aria-hidden>
-      <Source color={palette[color]} size={ICON_SIZE[size]} />
-    </View>
-  );
-}
+  return <Source color={palette[color]} size={ICON_SIZE[size]} style={styles.icon} />;
+});
 
 export function IconTile({ source, color }: Omit<IconProps, "size">) {
   const palette = usePalette();
@@ -32,6 +30,7 @@ export function IconTile({ source, color }: Omit<IconProps, "size">) {
 }
 
 const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
   tile: {
     width: MIN_SIZE.target,
     height: MIN_SIZE.target,

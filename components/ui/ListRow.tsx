@@ -1,4 +1,3 @@
-import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
@@ -10,14 +9,14 @@ import { MIN_SIZE } from "@/constants/sizes";
 import { SPACE } from "@/constants/spacing";
 import { usePalette } from "@/hooks/usePalette";
 
-import { Icon, IconTile } from "./Icon";
+import { Icon, IconTile, type IconSource } from "./Icon";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 interface RowContent {
   title: string;
   detail?: string;
-  icon?: LucideIcon;
+  icon?: IconSource;
 }
 
 interface ListRowProps
@@ -77,7 +76,9 @@ export function SwitchRow({
   const palette = usePalette();
   const control = (
     <Switch
-      aria-label={props.title}
+      accessible
+      // Unlike View, Switch does not translate `aria-label`.
+      accessibilityLabel={props.title}
       value={value}
       onValueChange={onChange}
       hitSlop={SPACE.md}

@@ -1,5 +1,5 @@
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { Button } from "./Button";
 import { Card } from "./Card";
@@ -7,7 +7,6 @@ import { Text } from "./Text";
 
 /** An inline message about something that did not work. */
 export function Notice({ message, onRetry }: { message: string; onRetry?: () => void }) {
-  const { t } = useTranslation();
   useAnnouncement(message);
   return (
     <Card isTinted>

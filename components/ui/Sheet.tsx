@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS } from "@/constants/radii";
 import { SPACE } from "@/constants/spacing";
 import { usePalette } from "@/hooks/usePalette";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { Button } from "./Button";
 import { Row } from "./Layout";
@@ -31,7 +31,6 @@ function SheetHandle() {
 
 /** Open while mounted. The Modal confines screen readers to the sheet and handles Android's back button. */
 export function Sheet({ title, onClose, onDone = onClose, children }: SheetProps) {
-  const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
 

@@ -3,19 +3,18 @@ import { Animated, Platform, StyleSheet } from "react-native";
 
 import { DURATION_MS } from "@/constants/durations";
 import { SPACE } from "@/constants/spacing";
+import { useHasElapsed } from "@/hooks/useHasElapsed";
 
 const INITIAL_OPACITY = 0.3;
 
 /** Fades a step in and ignores touches meanwhile, so the second half of a double tap cannot press its controls. */
 export function StepTransition({ children }: { children: ReactNode }) {
   const [opacity] = useState(() => new Animated.Value(INITIAL_OPACITY));
-  const [isEntering, setIsEntering] = useState(true);
+  const isEntering = !useHasElapsed(DURATION_MS.transition);
 
   useEffect(() => {
     const duration = DURATION_MS.transition;
     Animated.timing(opacity, { toValue: 1, duration, useNativeDriver: Platform.OS !== "web" }).start();
-    const timer = setTimeout(() => setIsEntering(false), duration);
-    return () => clearTimeout(timer);
   }, [opacity]);
 
   return <Animated.View style={[styles.step, { opacity }, isEntering && styles.entering]}>{children}</Animated.View>;

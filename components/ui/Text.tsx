@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 import type { ColorRole } from "@/constants/colors";
 import { MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from "@/constants/typography";
@@ -14,12 +14,19 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = "body", color = "ink", isCentered, isNumeric, style, ...props }: TextProps) {
   const palette = usePalette();
-  const baseStyle: TextStyle = {
-    ...TEXT_VARIANTS[variant],
-    color: palette[color],
-    flexShrink: 1,
-    textAlign: isCentered ? "center" : undefined,
-    fontVariant: isNumeric ? ["tabular-nums"] : undefined,
-  };
-  return <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} style={[baseStyle, style]} />;
+  const textStyle = [styles.text, styles[variant], isCentered && styles.centered, isNumeric && styles.numeric];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[textStyle, { color: palette[color] }, style]}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  ...TEXT_VARIANTS,
+  text: { flexShrink: 1 },
+  centered: { textAlign: "center" },
+  numeric: { fontVariant: ["tabular-nums"] },
+});

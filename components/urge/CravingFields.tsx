@@ -2,7 +2,7 @@ import { FreeTextField } from "@/components/support/FreeTextField";
 import type { Craving, CravingDetails } from "@/domain/craving";
 import type { GoalKind } from "@/domain/goal";
 import { MAX_LENGTH } from "@/domain/text";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { IntensityField } from "./IntensityField";
 import { TriggerField } from "./TriggerField";
@@ -14,7 +14,6 @@ interface CravingFieldsProps {
 }
 
 export function CravingFields({ kind, craving, onChange }: CravingFieldsProps) {
-  const { t } = useTranslation();
   return (
     <>
       <IntensityField value={craving.intensity} onChange={(intensity) => onChange({ intensity })} />

@@ -4,11 +4,10 @@ import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
 import type { UrgeFlow } from "@/hooks/useUrgeFlow";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 /** Renders only for a no-contact goal. */
 export function DraftButton({ flow, onOpen }: { flow: UrgeFlow; onOpen?: () => void }) {
-  const { t } = useTranslation();
   const { openEditor, closingMessage } = flow.draft;
   if (flow.goal?.kind !== "no_contact") return null;
 

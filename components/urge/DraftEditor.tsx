@@ -8,10 +8,9 @@ import { Heading } from "@/components/ui/Heading";
 import { Row } from "@/components/ui/Layout";
 import { MAX_LENGTH } from "@/domain/text";
 import type { DraftEditorState } from "@/hooks/useDraft";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export function DraftEditor({ draft, onClose }: { draft: DraftEditorState; onClose: () => void }) {
-  const { t } = useTranslation();
   const actions = (
     <Row>
       <Button label={t("drafts.discard")} variant="secondary" isPaired onPress={draft.discardDraft} />

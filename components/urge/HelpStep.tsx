@@ -17,13 +17,12 @@ import { selectIdea, type Moment, type OutcomeResponse } from "@/domain/voice/li
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useRotatingLine } from "@/hooks/useRotatingLine";
 import type { UrgeFlow } from "@/hooks/useUrgeFlow";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 import { formatOutcomeResponse } from "@/i18n/outcomeResponse";
 
 import { DraftButton } from "./DraftButton";
 
 export function HelpStep({ flow, goal, response }: { flow: UrgeFlow; goal: Goal; response: OutcomeResponse }) {
-  const { t } = useTranslation();
   const { resistedCount } = response.moment.activity;
   return (
     <FlowScreen hasGradient onClose={flow.closeFlow} onBack={flow.returnToOutcome}>
@@ -59,7 +58,6 @@ export function HelpStep({ flow, goal, response }: { flow: UrgeFlow; goal: Goal;
 }
 
 function IdeaCard({ moment }: { moment: Moment }) {
-  const { t } = useTranslation();
   const [ideaIndex, setIdeaIndex] = useState(0);
   const ideaId = useRotatingLine((history) => selectIdea(moment.kind, moment.localHour, history), ideaIndex);
   const idea = t(`voice.${ideaId}`);

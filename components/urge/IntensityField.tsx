@@ -8,10 +8,9 @@ import { Touchable } from "@/components/ui/Touchable";
 import { RADIUS } from "@/constants/radii";
 import { MIN_SIZE } from "@/constants/sizes";
 import { INTENSITIES, type Intensity } from "@/domain/craving";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export function IntensityField({ value, onChange }: { value: Intensity; onChange: (intensity: Intensity) => void }) {
-  const { t } = useTranslation();
   const getName = (intensity: Intensity) => t(`craving.intensities.${intensity}`);
   return (
     <Field label={t("craving.intensity")} status={getName(value)}>

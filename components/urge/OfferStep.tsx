@@ -2,13 +2,12 @@ import { FlowScreen } from "@/components/shell/FlowScreen";
 import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Layout";
 import type { UrgeFlow } from "@/hooks/useUrgeFlow";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { DraftButton } from "./DraftButton";
 import { StepIntro } from "./StepIntro";
 
 export function OfferStep({ flow }: { flow: UrgeFlow }) {
-  const { t } = useTranslation();
   const body = t(flow.goal ? "urge.offer.body" : "urge.offer.bodyWithoutGoal");
   return (
     <FlowScreen hasGradient onClose={flow.closeFlow}>

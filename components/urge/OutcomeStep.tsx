@@ -10,7 +10,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { OUTCOMES } from "@/domain/craving";
 import type { Goal } from "@/domain/goal";
 import type { UrgeFlow } from "@/hooks/useUrgeFlow";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { DraftButton } from "./DraftButton";
 import { StepIntro } from "./StepIntro";
@@ -18,7 +18,6 @@ import { StepIntro } from "./StepIntro";
 const OUTCOME_ICONS = { resisted: Sailboat, gave_in: Sunrise, undecided: Hourglass };
 
 export function OutcomeStep({ flow, goal }: { flow: UrgeFlow; goal: Goal }) {
-  const { t } = useTranslation();
   const { failure, submit } = flow.write;
   return (
     <FlowScreen hasGradient onClose={flow.closeFlow} footer={failure && <WriteNotice failure={failure} />}>

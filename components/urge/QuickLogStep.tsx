@@ -11,7 +11,7 @@ import { canOfferReset } from "@/domain/slip";
 import type { OutcomeResponse } from "@/domain/voice/lines";
 import { useLatestSlip } from "@/hooks/useRootState";
 import type { UrgeFlow } from "@/hooks/useUrgeFlow";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 import { formatOutcomeResponse } from "@/i18n/outcomeResponse";
 
 import { CravingFields } from "./CravingFields";
@@ -26,7 +26,6 @@ interface QuickLogStepProps {
 }
 
 export function QuickLogStep({ flow, goal, craving, response }: QuickLogStepProps) {
-  const { t } = useTranslation();
   const [resetsStreak, setResetsStreak] = useState(false);
   const offersReset = canOfferReset(craving, goal, useLatestSlip(goal.id));
   const { failure, autosave } = flow.write;

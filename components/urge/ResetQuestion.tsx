@@ -3,10 +3,9 @@ import { View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { Segments } from "@/components/ui/Segments";
 import { Text } from "@/components/ui/Text";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export function ResetQuestion(props: { value: boolean; onChange: (resetsStreak: boolean) => void }) {
-  const { t } = useTranslation();
   return (
     <Card>
       <View>

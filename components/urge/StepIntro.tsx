@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { Heading } from "@/components/ui/Heading";
 import { Column } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 /** A shorter time goes unmentioned, since naming it would read as a reproach. */
 const MIN_MENTIONED_SECONDS = 14;
@@ -17,7 +17,6 @@ export function StepIntro({
   body: string;
   breathingSeconds: number;
 }) {
-  const { t } = useTranslation();
   const minutes = Math.floor(breathingSeconds / 60);
   return (
     <Column gap="sm" style={styles.intro}>

@@ -7,7 +7,7 @@ import { Row } from "@/components/ui/Layout";
 import type { GoalKind } from "@/domain/goal";
 import { toggleTrigger, TRIGGERS_BY_KIND } from "@/domain/triggers";
 import { useSetting } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 import { formatTrigger } from "@/i18n/formatters";
 
 import { TriggerSheet } from "./TriggerSheet";
@@ -22,7 +22,6 @@ interface TriggerFieldProps {
 }
 
 export function TriggerField({ kind, value, onChange }: TriggerFieldProps) {
-  const { t } = useTranslation();
   const customTriggers = useSetting("customTriggers");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

@@ -8,7 +8,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { isTooLong, MAX_LENGTH, normalizeName } from "@/domain/text";
 import { useActions } from "@/hooks/useRootState";
 import { useWrite } from "@/hooks/useWrite";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 interface TriggerSheetProps {
   onAdd: (trigger: string) => void;
@@ -18,7 +18,6 @@ interface TriggerSheetProps {
 }
 
 export function TriggerSheet({ onAdd, onClose, children }: TriggerSheetProps) {
-  const { t } = useTranslation();
   const { addCustomTrigger } = useActions();
   const write = useWrite();
   const [input, setInput] = useState("");

@@ -10,13 +10,12 @@ import { BLOCK_INDEXES, FORECAST_LEVELS, type ForecastDay, type ForecastLevel } 
 import { getWeekday } from "@/domain/time";
 import { useFormatters } from "@/hooks/useFormatters";
 import { usePalette } from "@/hooks/usePalette";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { LEVEL_STYLES } from "./levelStyles";
 
 /** `days` starts today. `highlightedBlockIndex` is a block of that first day. */
 export function ForecastGrid({ days, highlightedBlockIndex }: { days: ForecastDay[]; highlightedBlockIndex?: number }) {
-  const { t } = useTranslation();
   const { formatBlockHeader, formatWeekday } = useFormatters();
 
   return (
@@ -56,7 +55,6 @@ export function ForecastGrid({ days, highlightedBlockIndex }: { days: ForecastDa
 }
 
 function DayCells({ day, highlightedBlockIndex }: { day: ForecastDay; highlightedBlockIndex?: number }) {
-  const { t } = useTranslation();
   const { formatBlockRange, formatLongWeekday } = useFormatters();
   const palette = usePalette();
 

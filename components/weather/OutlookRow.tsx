@@ -5,12 +5,11 @@ import { getBusiestBlocks, getTodayOutlook, type ReadyForecast } from "@/domain/
 import { toWallClock } from "@/domain/time";
 import { useLocalNow } from "@/hooks/useClock";
 import { useFormatters } from "@/hooks/useFormatters";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { LEVEL_STYLES } from "./levelStyles";
 
 export function OutlookRow({ forecast, onPress }: { forecast: ReadyForecast; onPress?: () => void }) {
-  const { t } = useTranslation();
   const { formatBlockRange } = useFormatters();
   const now = useLocalNow();
   const outlook = getTodayOutlook(forecast, now);

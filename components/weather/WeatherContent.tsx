@@ -8,13 +8,12 @@ import { getForecastWeek, getTodayOutlook, MIN_FORECAST_CRAVINGS, type ReadyFore
 import { getDayNumber, getWeekday } from "@/domain/time";
 import { useLocalNow } from "@/hooks/useClock";
 import { useForecast } from "@/hooks/useForecast";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { ForecastGrid } from "./ForecastGrid";
 import { OutlookRow } from "./OutlookRow";
 
 export function WeatherContent({ goalId }: { goalId: string }) {
-  const { t } = useTranslation();
   return (
     <QueryResult query={useForecast(goalId)}>
       {(forecast) =>
@@ -33,7 +32,6 @@ export function WeatherContent({ goalId }: { goalId: string }) {
 }
 
 function WeekForecast({ forecast }: { forecast: ReadyForecast }) {
-  const { t } = useTranslation();
   const now = useLocalNow();
   const days = getForecastWeek(forecast, getDayNumber(now));
   const unobservedWeekdays = days

@@ -4,7 +4,7 @@ import { LockedFeature } from "@/components/premium/LockedFeature";
 import { Text } from "@/components/ui/Text";
 import type { ForecastLevel } from "@/domain/forecast";
 import { useTodayNumber } from "@/hooks/useClock";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { ForecastGrid } from "./ForecastGrid";
 
@@ -15,7 +15,6 @@ const EXAMPLE_LEVELS: ForecastLevel[][] = [
 ];
 
 export function WeatherPreview() {
-  const { t } = useTranslation();
   const todayNumber = useTodayNumber();
   return (
     <>

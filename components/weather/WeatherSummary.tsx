@@ -7,14 +7,13 @@ import { ListRow } from "@/components/ui/ListRow";
 import { MIN_FORECAST_CRAVINGS } from "@/domain/forecast";
 import { useForecast } from "@/hooks/useForecast";
 import { useIsPremium } from "@/hooks/useRootState";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { OutlookRow } from "./OutlookRow";
 
 const openWeather = () => router.navigate("/weather");
 
 export function WeatherSummary({ goalId }: { goalId: string }) {
-  const { t } = useTranslation();
   const isPremium = useIsPremium();
   return (
     <ListCard>
@@ -28,7 +27,6 @@ export function WeatherSummary({ goalId }: { goalId: string }) {
 }
 
 function ForecastRow({ goalId }: { goalId: string }) {
-  const { t } = useTranslation();
   const { data: forecast } = useForecast(goalId);
   if (forecast?.status === "ready") return <OutlookRow forecast={forecast} onPress={openWeather} />;
 

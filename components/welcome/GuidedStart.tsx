@@ -18,7 +18,7 @@ import { useGoalForm } from "@/hooks/useGoalForm";
 import { useActions, useCurrency, useNeedsOnboarding } from "@/hooks/useRootState";
 import { useServices } from "@/hooks/useServices";
 import { useWrite } from "@/hooks/useWrite";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 import { PrivacyCard } from "./PrivacyCard";
 import { StartStep } from "./StartStep";
@@ -29,7 +29,6 @@ type FormStep = keyof typeof FIELDS_BY_STEP;
 
 /** Creates a goal in steps. `onClose` is given when it was opened from another screen. */
 export function GuidedStart({ onClose }: { onClose?: () => void }) {
-  const { t } = useTranslation();
   const { device } = useServices();
   const { addGoal } = useActions();
   const needsOnboarding = useNeedsOnboarding();

@@ -4,12 +4,11 @@ import { Button } from "@/components/ui/Button";
 import { Figures } from "@/components/ui/Figures";
 import { Notice } from "@/components/ui/Notice";
 import { useImport } from "@/hooks/useImport";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 const COUNTED_LISTS = ["goals", "cravings", "slips", "drafts"] as const;
 
 export function ImportScreen() {
-  const { t } = useTranslation();
   const { backup, progress, errorMessage, chooseFile, importFile } = useImport();
 
   function renderFooter() {

@@ -5,10 +5,9 @@ import { SupportRow } from "@/components/support/SupportRow";
 import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import type { GoalKind } from "@/domain/goal";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 
 export function PrivacyCard({ kind }: { kind: GoalKind }) {
-  const { t } = useTranslation();
   return (
     <>
       <ListCard>

@@ -7,11 +7,10 @@ import { Text } from "@/components/ui/Text";
 import { getStreakHours } from "@/domain/streak";
 import { useNow } from "@/hooks/useClock";
 import type { GoalForm } from "@/hooks/useGoalForm";
-import { useTranslation } from "@/i18n";
+import { t } from "@/i18n";
 import { formatDuration } from "@/i18n/formatters";
 
 export function StartStep({ form }: { form: GoalForm }) {
-  const { t } = useTranslation();
   const streakHours = getStreakHours(useWatch({ control: form.control, name: "startAt" }), useNow());
   return (
     <>

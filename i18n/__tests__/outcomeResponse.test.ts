@@ -5,7 +5,7 @@ import { GOAL_KINDS } from "@/domain/goal";
 import { selectIdea, selectOutcomeLine } from "@/domain/voice/lines";
 import { appendToHistory } from "@/domain/voice/rotation";
 
-import { i18n } from "../index";
+import { t } from "../index";
 import { formatOutcomeResponse } from "../outcomeResponse";
 
 function buildMoment({ outcome, kind = "smoking", localHour = 12, streakHours = 30, hasSlip = false, ...counts }) {
@@ -104,8 +104,6 @@ test.each([
 });
 
 test.each(GOAL_KINDS)("no idea for %s at 2 a.m. involves going outside or calling", (kind) => {
-  const ideas = listSelections((history) => selectIdea(kind, 2, history), 10).map((ideaId) =>
-    i18n.t(`voice.${ideaId}`),
-  );
+  const ideas = listSelections((history) => selectIdea(kind, 2, history), 10).map((ideaId) => t(`voice.${ideaId}`));
   expect(ideas.join(" ")).not.toMatch(/walk|outside|call/i);
 });

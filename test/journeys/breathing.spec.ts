@@ -1,6 +1,6 @@
 import { expect, test } from "./support/fixtures";
 
-const getSolidLayer = (page) => page.getByTestId("breathing-layer").last();
+const getSolidLayer = (page) => page.getByTestId("breathing-layer").filter({ visible: true }).last();
 
 /** Opens the exercise with the clock stopped, so that the test controls every elapsed second. */
 async function startOnPausedClock(app) {

@@ -1,19 +1,15 @@
-import { TEXT_VARIANTS } from "@/constants/typography";
-
 /** Doubles every font size and line height and nothing else, as a phone's text size setting does. */
 export async function doubleTextSize(page) {
-  const css = Object.values(TEXT_VARIANTS)
-    .flatMap(({ fontSize, lineHeight }) => [
-      ["font-size", fontSize],
-      ["line-height", lineHeight],
-    ])
-    .map(([property, size]) => `[style*="${property}: ${size}px"] { ${property}: ${2 * size}px !important; }`)
-    .join("\n");
-  await page.addInitScript((text) => {
-    const sheet = new CSSStyleSheet();
-    sheet.replaceSync(text);
-    document.adoptedStyleSheets = [sheet];
-  }, css);
+  await page.addInitScript(() => {
+    const insertSheetRule = CSSStyleSheet.prototype.insertRule;
+    CSSStyleSheet.prototype.insertRule = function insertDoubledRule(rule, index) {
+      const doubledRule = rule.replace(
+        /(font-size|line-height):(\d+)px/,
+        (_, property, size) => `${property}:${2 * size}px`,
+      );
+      return insertSheetRule.call(this, doubledRule, index);
+    };
+  });
 }
 
 /** Returns the visible texts that overflow their own box or the width of the screen. */
