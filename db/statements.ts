@@ -1,30 +1,22 @@
-import type { SqlConnection, SqlValue } from "./connection";
+import type { SqlConnection } from "./connection";
 
 type TableName = "goals" | "cravings" | "slips" | "milestoneHits" | "drafts" | "settings";
 
-/** Keeps the widest table under SQLite's limit of 32,766 parameters in one statement. */
-const MAX_ROWS_PER_INSERT = 1000;
+// Records are bound as one JSON parameter, from which `->>` yields booleans as 0 or 1 and lists as JSON text.
+// Column names are the records' keys. They come from the app's types, never from user input.
 
-/** Booleans are stored as 0 or 1, and lists as JSON. */
-function toSqlValue(value: SqlValue | boolean | string[]): SqlValue {
-  if (typeof value === "boolean") return Number(value);
-  return Array.isArray(value) ? JSON.stringify(value) : value;
-}
-
-/** Column names are the keys of the first record. They come from the app's types, never from user input. */
 export async function upsertRecords(connection: SqlConnection, table: TableName, records: object[]): Promise<void> {
-  const columns = Object.keys(records[0] ?? {});
-  const placeholders = `(${columns.map(() => "?").join()})`;
+  if (!records[0]) return;
+  const columns = Object.keys(records[0]);
+  const values = columns.map((column) => `value ->> '${column}'`);
   // Assigning `id`, even to its own value, would make SQLite scan every row that references it.
   const assignments = columns.filter((column) => column !== "id").map((column) => `${column} = excluded.${column}`);
-  for (let start = 0; start < records.length; start += MAX_ROWS_PER_INSERT) {
-    const batch = records.slice(start, start + MAX_ROWS_PER_INSERT);
-    await connection.runAsync(
-      `INSERT INTO ${table} (${columns.join()}) VALUES ${batch.map(() => placeholders).join()}
-       ON CONFLICT DO UPDATE SET ${assignments.join()}`,
-      batch.flatMap((record) => columns.map((column) => toSqlValue(Reflect.get(record, column)))),
-    );
-  }
+  // SQLite needs a WHERE clause to tell ON CONFLICT from a join constraint.
+  await connection.runAsync(
+    `INSERT INTO ${table} (${columns.join()}) SELECT ${values.join()} FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET ${assignments.join()}`,
+    [JSON.stringify(records)],
+  );
 }
 
 export async function updateRecord(
@@ -33,9 +25,8 @@ export async function updateRecord(
   id: string,
   changes: object,
 ): Promise<void> {
-  const assignments = Object.keys(changes).map((column) => `${column} = ?`);
-  const values = Object.values(changes).map(toSqlValue);
-  await connection.runAsync(`UPDATE ${table} SET ${assignments.join()} WHERE id = ?`, [...values, id]);
+  const assignments = Object.keys(changes).map((column) => `${column} = ?1 ->> '${column}'`);
+  await connection.runAsync(`UPDATE ${table} SET ${assignments.join()} WHERE id = ?2`, [JSON.stringify(changes), id]);
 }
 
 export async function deleteRecord(connection: SqlConnection, table: TableName, id: string): Promise<void> {

@@ -2,6 +2,7 @@ import "@expo/metro-runtime";
 
 import Constants from "expo-constants";
 import { DevSettings, Platform } from "react-native";
+import { enableScreens } from "react-native-screens";
 
 import { createPhoneServices } from "@/services/phoneServices";
 import { start } from "@/start";
@@ -22,6 +23,8 @@ const store = start({ ...services, billing: createLocalBilling(services.secureSt
 const devActions = createDevActions(store, services.secureStore);
 
 if (isBrowser) {
+  // Detaches inactive tabs, which phones do by default.
+  enableScreens();
   enableSpaceKeyActivation();
   mountDevPanel(devActions);
 } else {

@@ -1,17 +1,17 @@
-import { useFocusEffect } from "expo-router";
-import { useCallback } from "react";
+import { useNavigation } from "expo-router";
+import { useEffect } from "react";
 import { BackHandler, Platform } from "react-native";
 
-/** Sends Android's back button to `onBack`. Without `onBack`, the navigator handles it. */
+/** Sends Android's back button to `onBack` while the screen is focused. Without `onBack`, the navigator handles it. */
 export function useAndroidBack(onBack: (() => void) | undefined): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== "android" || !onBack) return undefined;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
-  );
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (Platform.OS !== "android" || !onBack) return undefined;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      if (!navigation.isFocused()) return false;
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [navigation, onBack]);
 }

@@ -1,5 +1,5 @@
-import { useFocusEffect } from "expo-router";
-import { useCallback, useRef, useState } from "react";
+import { useNavigation } from "expo-router";
+import { useCallback, useEffect, useRef, useState } from "react";
 
 import { useRootStore } from "./useRootState";
 
@@ -13,6 +13,7 @@ export interface Query<Data> {
 /** Runs `load` while the screen is focused, and again when the records change. `load` must be memoized. */
 export function useFocusedQuery<Data>(load: () => Promise<Data>): Query<Data> {
   const store = useRootStore();
+  const navigation = useNavigation();
   const [result, setResult] = useState<Omit<Query<Data>, "reload">>({ hasError: false });
   const latestRequest = useRef<{ load: typeof load; revision: number }>(undefined);
 
@@ -31,16 +32,16 @@ export function useFocusedQuery<Data>(load: () => Promise<Data>): Query<Data> {
     );
   }, [load, store]);
 
-  useFocusEffect(
-    useCallback(() => {
-      const reloadIfStale = () => {
-        const request = latestRequest.current;
-        if (request?.load !== load || request.revision !== store.getState().revision) reload();
-      };
-      reloadIfStale();
-      return store.subscribe(reloadIfStale);
-    }, [load, reload, store]),
-  );
+  useEffect(() => {
+    const reloadIfStale = () => {
+      const request = latestRequest.current;
+      const isStale = request?.load !== load || request.revision !== store.getState().revision;
+      if (isStale && navigation.isFocused()) reload();
+    };
+    reloadIfStale();
+    const subscriptions = [store.subscribe(reloadIfStale), navigation.addListener("focus", reloadIfStale)];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [load, navigation, reload, store]);
 
   return { ...result, reload };
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedProps,
   useAnimatedStyle,
+  useDerivedValue,
   useFrameCallback,
   useReducedMotion,
   useSharedValue,
@@ -11,7 +12,6 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg, { Circle } from "react-native-svg";
 
-import { DURATION_MS } from "@/constants/durations";
 import { RADIUS } from "@/constants/radii";
 import { getBreathingFrame, type BreathingPlan } from "@/domain/breathing";
 import { usePalette } from "@/hooks/usePalette";
@@ -39,27 +39,23 @@ interface BreathingCircleProps {
 
 export const BreathingCircle = memo(function BreathingCircle({ size, plan, originAt }: BreathingCircleProps) {
   const palette = usePalette();
-  const expansion = useSharedValue(0);
-  const progress = useSharedValue(0);
+  const isRunning = originAt !== null;
+  const frame = useSharedValue(getBreathingFrame(plan, 0));
+  // Settles the circle during a pause, ready for the inhale that resuming starts with.
+  const amplitude = useDerivedValue(() => withTiming(isRunning ? 1 : 0));
+  const expansion = useDerivedValue(() => frame.get().expansion * amplitude.get());
 
   const frameCallback = useFrameCallback(
     useCallback(() => {
       "worklet";
-      if (originAt === null) return;
-      const frame = getBreathingFrame(plan, Date.now() - originAt);
-      expansion.set(frame.expansion);
-      progress.set(frame.progress);
-    }, [expansion, originAt, plan, progress]),
+      if (originAt !== null) frame.set(getBreathingFrame(plan, Date.now() - originAt));
+    }, [frame, originAt, plan]),
   );
-
-  useEffect(() => {
-    frameCallback.setActive(originAt !== null);
-    if (originAt === null) expansion.set(withTiming(0, { duration: DURATION_MS.transition }));
-  }, [expansion, frameCallback, originAt]);
+  useEffect(() => frameCallback.setActive(isRunning), [frameCallback, isRunning]);
 
   const ring = { cx: size / 2, cy: size / 2, r: (size - RING_WIDTH) / 2, strokeWidth: RING_WIDTH, fill: "none" };
   const circumference = 2 * Math.PI * ring.r;
-  const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: circumference * (1 - progress.get()) }));
+  const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: circumference * (1 - frame.get().progress) }));
 
   return (
     <View aria-hidden style={{ width: size, height: size }}>

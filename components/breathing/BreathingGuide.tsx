@@ -9,9 +9,11 @@ import { t } from "@/i18n";
 
 import { BreathingCircle, CORE_SCALE } from "./BreathingCircle";
 
+const MIN_SIZE = 200;
 const MAX_SIZE = 320;
 const MIN_SIZE_FOR_HEADLINE = 300;
-const MAX_HEIGHT_FRACTION = 0.39;
+/** The height that the header, the line and the controls need. */
+const RESERVED_HEIGHT = 400;
 /** The side of the largest square inside a circle, as a fraction of its diameter. */
 const INSCRIBED_SQUARE = Math.SQRT1_2;
 
@@ -25,7 +27,9 @@ interface BreathingGuideProps {
 export function BreathingGuide({ frame, plan, originAt }: BreathingGuideProps) {
   const window = useWindowDimensions();
   const [isLabelInside, setIsLabelInside] = useState(true);
-  const size = Math.floor(Math.min(MAX_SIZE, window.width - 2 * SPACE.lg, window.height * MAX_HEIGHT_FRACTION));
+  const size = Math.floor(
+    Math.min(MAX_SIZE, window.width - 2 * SPACE.lg, Math.max(MIN_SIZE, window.height - RESERVED_HEIGHT)),
+  );
   const coreSize = size * CORE_SCALE;
   const color = isLabelInside ? "onBrand" : "ink";
   const isPaused = originAt === null;

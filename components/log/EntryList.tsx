@@ -22,6 +22,7 @@ import { t } from "@/i18n";
 import { DayHeader, EntryRow } from "./EntryRow";
 
 const ADD_BUTTON_SIZE = 56;
+const DRAW_DISTANCE = 200;
 
 /** By default FlashList fills its first screen two rows at a time, with a layout pass after each pair. */
 const FIRST_SCREEN_IN_ONE_PASS = { initialDrawBatchSize: 12 };
@@ -51,6 +52,8 @@ export function EntryList({ goal }: { goal: Goal }) {
             keyExtractor={getRowKey}
             getItemType={getRowType}
             overrideProps={FIRST_SCREEN_IN_ONE_PASS}
+            drawDistance={DRAW_DISTANCE}
+            tabIndex={0}
             onEndReached={loadNextPage}
             onEndReachedThreshold={2}
             maintainVisibleContentPosition={NO_ANCHORING}

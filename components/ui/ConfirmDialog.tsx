@@ -47,7 +47,7 @@ export function ConfirmDialog({
         keyboardShouldPersistTaps="handled"
       >
         <Card style={styles.dialog}>
-          <StepTransition>
+          <StepTransition style={styles.content}>
             <Heading title={title} body={message} variant="subhead" />
             <Column gap="sm">
               <Button
@@ -66,5 +66,6 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   backdrop: { flexGrow: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: SPACE.lg },
+  content: { gap: SPACE.lg },
   dialog: { width: "100%", maxWidth: 340, borderRadius: RADIUS.xl, padding: SPACE.xl },
 });

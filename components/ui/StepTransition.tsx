@@ -1,14 +1,13 @@
-import { useEffect, useState, type ReactNode } from "react";
-import { Animated, Platform, StyleSheet } from "react-native";
+import { useEffect, useState } from "react";
+import { Animated, Platform, StyleSheet, type ViewProps } from "react-native";
 
 import { DURATION_MS } from "@/constants/durations";
-import { SPACE } from "@/constants/spacing";
 import { useHasElapsed } from "@/hooks/useHasElapsed";
 
 const INITIAL_OPACITY = 0.3;
 
 /** Fades a step in and ignores touches meanwhile, so the second half of a double tap cannot press its controls. */
-export function StepTransition({ children }: { children: ReactNode }) {
+export function StepTransition({ style = styles.fill, children }: Pick<ViewProps, "style" | "children">) {
   const [opacity] = useState(() => new Animated.Value(INITIAL_OPACITY));
   const isEntering = !useHasElapsed(DURATION_MS.transition);
 
@@ -17,10 +16,10 @@ export function StepTransition({ children }: { children: ReactNode }) {
     Animated.timing(opacity, { toValue: 1, duration, useNativeDriver: Platform.OS !== "web" }).start();
   }, [opacity]);
 
-  return <Animated.View style={[styles.step, { opacity }, isEntering && styles.entering]}>{children}</Animated.View>;
+  return <Animated.View style={[style, { opacity }, isEntering && styles.entering]}>{children}</Animated.View>;
 }
 
 const styles = StyleSheet.create({
-  step: { flexGrow: 1, gap: SPACE.lg },
+  fill: { flex: 1 },
   entering: { pointerEvents: "none" },
 });

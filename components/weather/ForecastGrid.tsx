@@ -14,6 +14,9 @@ import { t } from "@/i18n";
 
 import { LEVEL_STYLES } from "./levelStyles";
 
+/** A column cannot widen, and each cell's label gives its hours in full. */
+const MAX_HEADER_FONT_SCALE = 1.3;
+
 /** `days` starts today. `highlightedBlockIndex` is a block of that first day. */
 export function ForecastGrid({ days, highlightedBlockIndex }: { days: ForecastDay[]; highlightedBlockIndex?: number }) {
   const { formatBlockHeader, formatWeekday } = useFormatters();
@@ -25,7 +28,14 @@ export function ForecastGrid({ days, highlightedBlockIndex }: { days: ForecastDa
           <View style={styles.dayLabel} />
           <View style={styles.cells}>
             {BLOCK_INDEXES.map((blockIndex) => (
-              <Text key={blockIndex} variant="footnote" color="inkSoft" isCentered style={styles.header}>
+              <Text
+                key={blockIndex}
+                variant="footnote"
+                color="inkSoft"
+                isCentered
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                style={styles.header}
+              >
                 {formatBlockHeader(blockIndex)}
               </Text>
             ))}
@@ -99,7 +109,7 @@ const styles = StyleSheet.create({
   // A label too wide to fit beside the cells takes its own line, and the cells below it keep their columns.
   dayLabel: { flexGrow: 1 },
   cells: { width: "83%", marginLeft: "auto", flexDirection: "row", gap: SPACE.xs },
-  header: { flex: 1 },
+  header: { flex: 1, minWidth: 0, marginHorizontal: -SPACE.xs / 2 },
   cell: { flex: 1, height: 44, borderRadius: RADIUS.sm, alignItems: "center", justifyContent: "center" },
   unobserved: { borderWidth: 1, borderStyle: "dashed" },
   highlighted: { outlineWidth: 2, outlineOffset: 1, outlineStyle: "solid" },

@@ -49,8 +49,8 @@ export const weather = {
   currentBlock: "{{level}} now: {{hours}}",
   nextBlock: "Next {{level}} block: {{hours}}",
   calmRest: "The rest of today looks calm",
-  busiestOne: "Your busiest hours so far: {{first}}.",
-  busiestTwo: "Your busiest hours so far: {{first}} and {{second}}.",
+  busiestOne: "Your busiest hours so far:\n{{first}}.",
+  busiestTwo: "Your busiest hours so far:\n{{first}} and {{second}}.",
   explanation:
     "Calm means fewer or milder urges than your hardest time. Worked out on this phone from your last 14 days.",
   insufficient: "Not enough data yet — log a few cravings",

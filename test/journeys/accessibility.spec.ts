@@ -1,7 +1,7 @@
 import AxeBuilder from "@axe-core/playwright";
 
 import { expect, test } from "./support/fixtures";
-import { doubleTextSize, findClippedTexts, waitForTransitions } from "./support/layoutChecks";
+import { doubleTextSize, findClippedTexts, findUnreachableControls, waitForTransitions } from "./support/layoutChecks";
 import { SCREEN_TOURS } from "./support/screenTours";
 
 const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
@@ -29,7 +29,12 @@ for (const { name, colorScheme, viewport, hasLargeText } of DISPLAYS) {
         await runTour(app, async (screenName) => {
           await waitForTransitions(page);
           await page.screenshot({ path: testInfo.outputPath(`${name}.${screenName}.png`) });
-          expect.soft([...(await findViolations(page)), ...(await findClippedTexts(page))], screenName).toEqual([]);
+          const problems = await Promise.all([
+            findViolations(page),
+            findClippedTexts(page),
+            findUnreachableControls(page),
+          ]);
+          expect.soft(problems.flat(), screenName).toEqual([]);
         });
       });
     }

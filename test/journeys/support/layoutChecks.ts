@@ -26,6 +26,22 @@ export function findClippedTexts(page) {
   );
 }
 
+/** Returns the controls that lie beyond the top or bottom of the screen with no scroll view to reach them. */
+export function findUnreachableControls(page) {
+  return page.evaluate(() => {
+    const hasScrollingAncestor = (element) =>
+      element !== null &&
+      ((getComputedStyle(element).overflowY === "auto" && element.scrollHeight > element.clientHeight) ||
+        hasScrollingAncestor(element.parentElement));
+    return [...document.querySelectorAll("button")]
+      .filter((element) => {
+        const { top, bottom } = element.getBoundingClientRect();
+        return (top < 0 || bottom > window.innerHeight) && !hasScrollingAncestor(element);
+      })
+      .map((element) => `unreachable: ${element.textContent}`);
+  });
+}
+
 /** Covers the longest entrance, which is the sheet's. */
 export function waitForTransitions(page) {
   return page.waitForTimeout(700);
