@@ -14,6 +14,7 @@ const light = {
   onDusk: "#FFFFFF",
   /** Deletion and form errors only: never an outcome, a slip or a forecast level. */
   danger: "#A63A2E",
+  switchThumb: "#FFFFFF",
   scrim: "#0C171999",
 };
 
@@ -36,6 +37,7 @@ const dark: Palette = {
   dusk: "#B4B5F2",
   onDusk: "#191A42",
   danger: "#F2A197",
+  switchThumb: "#E8F2EF",
   scrim: "#000000B3",
 };
 

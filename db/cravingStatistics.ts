@@ -22,7 +22,11 @@ export async function queryGoalActivity(
        (SELECT count(*) = 1 FROM (SELECT 1 ${resistedSince} goals.startAt LIMIT 2)) AS hasOneResistedInStreak,
        EXISTS (
          SELECT 1 ${gaveInSince} goals.startAt
-         AND NOT EXISTS (SELECT 1 FROM slips WHERE slips.goalId = goals.id AND slips.at = cravings.at)
+         AND NOT EXISTS (SELECT 1 FROM slips WHERE slips.cravingId = cravings.id)
+         -- A slip at the craving's time, or at its minute as a picker gives it, stands for that craving.
+         AND NOT EXISTS (
+           SELECT 1 FROM slips WHERE goalId = goals.id AND slips.at IN (cravings.at, cravings.at / 60000 * 60000)
+         )
        ) AS hasGaveInDuringStreak
      FROM goals WHERE id = ?`,
     [todayStartAt, todayStartAt, goalId],

@@ -34,7 +34,7 @@ export interface ForecastDay {
 
 export type TodayOutlook =
   | { level: "stormy" | "breezy"; blockIndex: number; isCurrent: boolean }
-  | { level: "calm" | "unknown"; blockIndex?: undefined };
+  | { level: "calm" | "incomplete" | "unknown"; blockIndex?: undefined };
 
 const sumValues = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
 
@@ -73,9 +73,13 @@ export function getForecastLevel(score: number): ForecastLevel {
   return score >= 0.34 ? "breezy" : "calm";
 }
 
+function hasOccurredBefore(forecast: ReadyForecast, dayNumber: number): boolean {
+  return dayNumber - WEEKDAYS.length >= forecast.firstLogDayNumber;
+}
+
 export function getForecastDay(forecast: ReadyForecast, dayNumber: number): ForecastDay {
   const scores = forecast.scores[getWeekday(dayNumber)] ?? [];
-  const isObserved = dayNumber - WEEKDAYS.length >= forecast.firstLogDayNumber || scores.some((score) => score > 0);
+  const isObserved = hasOccurredBefore(forecast, dayNumber) || scores.some((score) => score > 0);
   return { dayNumber, levels: isObserved ? scores.map(getForecastLevel) : null };
 }
 
@@ -93,7 +97,8 @@ export function getTodayOutlook(forecast: ReadyForecast, now: LocalInstant): Tod
     const blockIndex = levels.indexOf(level, currentIndex);
     if (blockIndex !== -1) return { level, blockIndex, isCurrent: blockIndex === currentIndex };
   }
-  return { level: "calm" };
+  // On the first occurrence of a weekday, the remaining hours have never been observed.
+  return { level: hasOccurredBefore(forecast, getDayNumber(now)) ? "calm" : "incomplete" };
 }
 
 /** Returns the indexes of up to two blocks with the highest combined scores, in time order. */

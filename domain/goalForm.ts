@@ -46,7 +46,7 @@ const checkLength = (maxLength: number) => v.check((text: string) => !isTooLong(
 
 /** Validates the fields that the chosen kind shows. A hidden field becomes null, whatever was typed into it. */
 export function createGoalFormSchema({ now, latestSlipAt = -Infinity, currency, decimalSeparator }: GoalFormContext) {
-  const hidden = v.pipe(
+  const ignoredField = v.pipe(
     v.string(),
     v.transform(() => null),
   );
@@ -57,7 +57,7 @@ export function createGoalFormSchema({ now, latestSlipAt = -Infinity, currency, 
   });
   const unitsPerDay = createAmountSchema(MAX_UNITS_PER_DAY, { decimalSeparator, unitWords: UNIT_WORDS.split(" ") });
   const ownWords = v.pipe(v.string(), v.trim(), checkLength(MAX_LENGTH.ownWords));
-  const common = {
+  const commonEntries = {
     startAt: v.pipe(v.number(), v.maxValue(now, "future"), v.minValue(latestSlipAt, "beforeSlip")),
     reason: ownWords,
     plan: ownWords,
@@ -66,9 +66,21 @@ export function createGoalFormSchema({ now, latestSlipAt = -Infinity, currency, 
   return v.variant(
     "kind",
     [
-      v.object({ ...common, kind: v.picklist(["smoking", "vaping"]), label: hidden, dailyCost, unitsPerDay }),
-      v.object({ ...common, kind: v.literal("no_contact"), label: hidden, dailyCost: hidden, unitsPerDay: hidden }),
-      v.object({ ...common, kind: v.literal("other"), label, dailyCost, unitsPerDay: hidden }),
+      v.object({
+        ...commonEntries,
+        kind: v.picklist(["smoking", "vaping"]),
+        label: ignoredField,
+        dailyCost,
+        unitsPerDay,
+      }),
+      v.object({
+        ...commonEntries,
+        kind: v.literal("no_contact"),
+        label: ignoredField,
+        dailyCost: ignoredField,
+        unitsPerDay: ignoredField,
+      }),
+      v.object({ ...commonEntries, kind: v.literal("other"), label, dailyCost, unitsPerDay: ignoredField }),
     ],
     "kindMissing",
   );

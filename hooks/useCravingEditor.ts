@@ -19,7 +19,7 @@ export function useCravingEditor(goal: Goal, initialCraving: Craving) {
   const [changes, setChanges] = useState<Partial<Craving>>({});
   const [isInFuture, setIsInFuture] = useState(false);
   const [resetsStreak, setResetsStreak] = useState(false);
-  const closeWithoutAsking = useDiscardGuard(Object.keys(changes).length > 0);
+  const closeWithoutAsking = useDiscardGuard(Object.keys(changes).length > 0 || resetsStreak);
 
   const craving = { ...initialCraving, ...changes };
   const linkedSlip = latestSlip?.cravingId === craving.id ? latestSlip : undefined;

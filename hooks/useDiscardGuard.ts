@@ -15,8 +15,9 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const isClosing = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const mayLeave = isClosing.current || (await requestConfirmation(t("problems.discard", { returnObjects: true })));
-    if (mayLeave) navigation.dispatch(data.action);
+    const isConfirmed =
+      isClosing.current || (await requestConfirmation(t("problems.discard", { returnObjects: true })));
+    if (isConfirmed) navigation.dispatch(data.action);
   });
 
   return () => {

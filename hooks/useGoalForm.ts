@@ -30,7 +30,9 @@ export function useGoalForm(goal?: Goal) {
     },
     // @hookform/resolvers would add a second, CommonJS copy of valibot and react-hook-form to the phone bundles.
     resolver(values) {
-      const schema = createGoalFormSchema({ now: Date.now(), latestSlipAt, currency, decimalSeparator });
+      // A stored start stays valid if the device's clock is set back.
+      const now = Math.max(Date.now(), goal?.startAt ?? 0);
+      const schema = createGoalFormSchema({ now, latestSlipAt, currency, decimalSeparator });
       const result = v.safeParse(schema, values, { abortPipeEarly: true });
       if (result.success) return { values: result.output, errors: {} };
       const errors = result.issues.map((issue) => [v.getDotPath(issue), { type: issue.type, message: issue.message }]);

@@ -7,7 +7,7 @@ import { t } from "@/i18n";
 import { useActions } from "./useRootState";
 
 export function useImport() {
-  const { handleDatabaseError, importBackup, pickBackup, showToast } = useActions();
+  const { importBackup, pickBackup, reportError, showToast } = useActions();
   const [backup, setBackup] = useState<Backup | null>(null);
   const [progress, setProgress] = useState<number | null>(null);
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -16,7 +16,7 @@ export function useImport() {
     if (error instanceof BackupError) {
       return `${t(`backup.errors.${error.code}`, { path: error.path })} ${t("backup.unchanged")}`;
     }
-    return t(handleDatabaseError(error) === "disk_full" ? "problems.diskFull" : "backup.importProblem");
+    return reportError(error, t("backup.importProblem"));
   }
 
   async function runStep(step: () => Promise<void>): Promise<void> {

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useStore } from "zustand";
 
 import type { Craving } from "@/domain/craving";
+import { canOfferReset } from "@/domain/slip";
 import { isTooLong, MAX_LENGTH } from "@/domain/text";
 import { selectSavedLine } from "@/domain/voice/lines";
 import { t } from "@/i18n";
@@ -10,7 +11,7 @@ import { createUrgeFlowStore, selectBreathingSeconds } from "@/store/urgeFlowSto
 import { useCloseScreen } from "./useCloseScreen";
 import { useDiscardGuard } from "./useDiscardGuard";
 import { useDraft } from "./useDraft";
-import { useRootStore, useShownGoal } from "./useRootState";
+import { useLatestSlip, useRootStore, useShownGoal } from "./useRootState";
 import { useSlipFeedback } from "./useSlipFeedback";
 import { useWrite } from "./useWrite";
 
@@ -26,9 +27,15 @@ export function useUrgeFlow(resumedCravingId: string | undefined) {
   const { showResetToast } = useSlipFeedback();
   const [flowStore] = useState(() => createUrgeFlowStore(rootStore, resumedCravingId ? "loading" : "breathing"));
   const flow = useStore(flowStore);
+  const [isResetChosen, setIsResetChosen] = useState(false);
+  const latestSlip = useLatestSlip(goal?.id);
 
+  const offersReset = goal !== undefined && flow.craving !== null && canOfferReset(flow.craving, goal, latestSlip);
+  const resetsStreak = offersReset && isResetChosen;
   const isNoteTooLong = isTooLong(flow.craving?.note ?? "", MAX_LENGTH.note);
-  const closeWithoutAsking = useDiscardGuard(write.failure !== null || isNoteTooLong || draft.hasUnsavedText);
+  const closeWithoutAsking = useDiscardGuard(
+    write.failure !== null || isNoteTooLong || draft.hasUnsavedText || resetsStreak,
+  );
 
   const handleOpen = useEffectEvent(() => {
     rootStore.getState().hideToast();
@@ -36,7 +43,7 @@ export function useUrgeFlow(resumedCravingId: string | undefined) {
   });
   useEffect(() => handleOpen(), []);
 
-  async function saveAndClose(craving: Craving, resetsStreak: boolean): Promise<void> {
+  async function saveAndClose(craving: Craving): Promise<void> {
     const root = rootStore.getState();
     if (resetsStreak) {
       await root.saveCravingWithReset(craving);
@@ -50,14 +57,15 @@ export function useUrgeFlow(resumedCravingId: string | undefined) {
     closeWithoutAsking();
   }
 
-  function finishFlow(resetsStreak = false): void {
+  function finishFlow(): void {
     const { craving } = flow;
     if (!craving) return;
-    if (isNoteTooLong) {
-      flow.goToStep("details");
+    if (draft.hasUnsavedText) {
+      draft.openEditor();
+    } else if (isNoteTooLong) {
       rootStore.getState().showToast(t("validation.tooLong", { max: MAX_LENGTH.note }));
     } else {
-      write.submit(() => saveAndClose(craving, resetsStreak));
+      write.submit(() => saveAndClose(craving));
     }
   }
 
@@ -67,6 +75,9 @@ export function useUrgeFlow(resumedCravingId: string | undefined) {
     goal,
     write,
     draft,
+    offersReset,
+    resetsStreak,
+    setIsResetChosen,
     returnToOutcome: () => flow.goToStep("outcome"),
     closeFlow,
     finishFlow,

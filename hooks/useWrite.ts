@@ -1,11 +1,11 @@
 import { useRef, useState } from "react";
 
-import type { DatabaseProblem } from "@/store/databaseSlice";
+import { t } from "@/i18n";
 
 import { useActions } from "./useRootState";
 
 export interface WriteFailure {
-  problem: DatabaseProblem;
+  message: string;
   retry: () => void;
 }
 
@@ -13,7 +13,7 @@ export type Write = ReturnType<typeof useWrite>;
 
 /** Tracks the writes of one form. `failure` describes the latest write, and a later success clears it. */
 export function useWrite() {
-  const { handleDatabaseError } = useActions();
+  const { reportError } = useActions();
   const [failure, setFailure] = useState<WriteFailure | null>(null);
   const isSubmitting = useRef(false);
 
@@ -22,7 +22,7 @@ export function useWrite() {
       await task();
       setFailure(null);
     } catch (error) {
-      setFailure({ problem: handleDatabaseError(error), retry });
+      setFailure({ message: reportError(error, t("problems.write")), retry });
     }
   }
 

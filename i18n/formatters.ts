@@ -6,8 +6,6 @@ import { isBuiltInTrigger } from "@/domain/triggers";
 
 import { t } from "./index";
 
-export type Formatters = ReturnType<typeof createFormatters>;
-
 const DATE_FORMATS = {
   time: { hour: "numeric", minute: "2-digit" },
   hour: { hour: "numeric" },
@@ -78,7 +76,7 @@ function createFormatters({ languageTag, uses24HourClock, timeZone }: DeviceLoca
     formatBlockHeader(blockIndex: number): string {
       const hour = blockIndex * BLOCK_HOURS;
       if (is24HourClock()) return String(hour).padStart(2, "0");
-      return t(hour < 12 ? "weather.morningHour" : "weather.eveningHour", { hour: hour % 12 || 12 });
+      return t(hour < 12 ? "weather.amHour" : "weather.pmHour", { hour: hour % 12 || 12 });
     },
   };
 }

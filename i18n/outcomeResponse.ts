@@ -3,13 +3,19 @@ import type { OutcomeResponse } from "@/domain/voice/lines";
 
 import { t } from "./index";
 
-export function formatOutcomeResponse({ lineId, moment }: OutcomeResponse): { title: string; body: string } {
-  const { resistedCount, resistedTodayCount, gaveInTodayCount } = moment.activity;
-  const values = { resistedCount, resistedTodayCount, streakDays: splitHours(moment.streakHours ?? 0).days };
-  const title = t(`voice.${lineId}.title`, values);
-  const body = t(`voice.${lineId}.body`, values);
+/** Returns the sentence about what still stands after giving in, if there is one worth saying. */
+function formatProgress({ lineId, moment }: OutcomeResponse): string | undefined {
+  const { resistedCount, resistedTodayCount } = moment.activity;
+  if (moment.outcome !== "gave_in") return undefined;
+  if (lineId.startsWith("gave_in.afterDays")) return t("voice.progressAfterDays", { count: resistedCount });
+  if (!lineId.startsWith("gave_in.busyDay")) return t("voice.progress", { count: resistedCount });
+  return resistedTodayCount > 1 ? t("voice.progressToday", { resistedTodayCount }) : undefined;
+}
 
-  // After the second time in a day, the same sentence about progress would read as a formula.
-  const statesProgress = moment.outcome === "gave_in" && gaveInTodayCount <= 2;
-  return { title, body: statesProgress ? `${t("voice.progress", { count: resistedCount })} ${body}` : body };
+export function formatOutcomeResponse(response: OutcomeResponse): { title: string; body: string } {
+  const { lineId, moment } = response;
+  const { resistedCount, resistedTodayCount } = moment.activity;
+  const values = { resistedCount, resistedTodayCount, streakDays: splitHours(moment.streakHours ?? 0).days };
+  const sentences = [formatProgress(response), t(`voice.${lineId}.body`, values)];
+  return { title: t(`voice.${lineId}.title`, values), body: sentences.filter(Boolean).join(" ") };
 }

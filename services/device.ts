@@ -11,6 +11,15 @@ export interface Device {
   getVersions(): { appVersion: string; systemVersion: string };
 }
 
+/** Hermes rejects some zone names that devices report. Its own name for the device's zone is used instead. */
+function resolveTimeZone(reportedName: string | null): string {
+  try {
+    return new Intl.DateTimeFormat("en-US", { timeZone: reportedName ?? undefined }).resolvedOptions().timeZone;
+  } catch {
+    return new Intl.DateTimeFormat("en-US").resolvedOptions().timeZone;
+  }
+}
+
 export const device: Device = {
   createId: () => randomUUID(),
 
@@ -23,7 +32,7 @@ export const device: Device = {
       currency: locale.currencyCode ?? "USD",
       decimalSeparator: locale.decimalSeparator ?? ".",
       uses24HourClock: calendar.uses24hourClock,
-      timeZone: calendar.timeZone ?? "UTC",
+      timeZone: resolveTimeZone(calendar.timeZone),
     };
   },
 

@@ -26,6 +26,12 @@ export interface Notifications {
 
 const CHANNEL_ID = "reminders";
 const SILENT_CHANNEL_ID = "silent-reminders";
+const FOREGROUND_BEHAVIOR = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: false,
+  shouldSetBadge: false,
+};
 
 function toPermission(response: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
   if (response.status === "granted") return "granted";
@@ -56,6 +62,8 @@ export const notifications: Notifications = {
   },
 
   async scheduleReminders(reminders, text) {
+    // Without a handler, a notification that is due while the app is open is dropped.
+    ExpoNotifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
     await createAndroidChannels(text);
     await ExpoNotifications.cancelAllScheduledNotificationsAsync();
     for (const { at, isSilent } of reminders) {

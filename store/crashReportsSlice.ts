@@ -1,6 +1,7 @@
 import { deleteCrashReports, insertCrashReport, queryCrashReports } from "@/db/crashReports";
 import { upsertSettings } from "@/db/settings";
 import { describeError, type CrashReport } from "@/domain/crashReport";
+import { t } from "@/i18n";
 
 import type { SliceContext } from "./types";
 
@@ -31,6 +32,7 @@ export function createCrashReportsSlice({ get, services, database }: SliceContex
 
     async shareCrashReports() {
       const reports = await get().loadCrashReports();
+      if (reports.length === 0) return get().showToast(t("settings.noCrashReports"));
       await services.files.shareJson("leeward-crash-reports.json", JSON.stringify(reports, null, 2));
     },
   };

@@ -9,8 +9,6 @@ import { DEFAULT_SETTINGS } from "@/domain/settings";
 import { tickClock } from "./clockStore";
 import type { SliceContext } from "./types";
 
-export type { DatabaseProblem };
-
 export interface DatabaseSlice {
   databaseStatus: "opening" | "ready" | DatabaseProblem;
   /** Increases with every write to the records, which makes the focused screen query again. */

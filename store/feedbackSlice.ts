@@ -21,6 +21,8 @@ export interface FeedbackSlice {
   showToast(message: string, action?: ToastRequest["action"]): void;
   hideToast(): void;
   requestConfirmation(request: ConfirmationRequest): Promise<boolean>;
+  /** Handles `error` and returns `message` for display, with advice added if the disk is full. */
+  reportError(error: unknown, message: string): string;
   /** Runs a write that has no form to show an error in. A failure shows a toast with Retry. */
   runWrite(write: () => Promise<void>): void;
   /** Asks first, then runs `deletion` through `runWrite`. */
@@ -50,10 +52,12 @@ export function createFeedbackSlice({ set, get }: SliceContext): FeedbackSlice {
       if (await get().requestConfirmation({ ...request, isDestructive: true })) get().runWrite(deletion);
     },
 
+    reportError: (error, message) =>
+      get().handleDatabaseError(error) === "disk_full" ? `${message} ${t("problems.diskFull")}` : message,
+
     runWrite(write) {
       write().catch((error: unknown) => {
-        const isDiskFull = get().handleDatabaseError(error) === "disk_full";
-        get().showToast(t(isDiskFull ? "problems.diskFull" : "problems.writeShort"), {
+        get().showToast(get().reportError(error, t("problems.action")), {
           label: t("common.retry"),
           onPress: () => get().runWrite(write),
         });

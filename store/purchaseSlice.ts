@@ -112,7 +112,8 @@ export function createPurchaseSlice({ get, services }: SliceContext): PurchaseSl
       const result = await billing.buy();
       if (result.status === "purchased") return verifyPurchase(getPurchaseApi(), result.purchase);
       if (result.status === "cancelled") return "cancelled";
-      await get().updateEntitlement({ state: "pending" });
+      // The id of an earlier, refunded purchase would otherwise fail the retry of this one.
+      await get().updateEntitlement({ state: "pending", purchaseId: null });
       return "payment_pending";
     },
 

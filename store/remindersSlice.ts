@@ -48,7 +48,13 @@ export function createRemindersSlice({ set, get, services }: SliceContext): Remi
     // Stored before scheduling, so that no notification can exist without a record of its date.
     const plannedTimes = [...lastDeliveredTimes, ...reminders.map((reminder) => reminder.at)];
     if (!shallow(plannedTimes, reminderTimes)) await get().updateSettings({ reminderTimes: plannedTimes });
-    await services.notifications.scheduleReminders(reminders, getReminderText());
+    try {
+      await services.notifications.scheduleReminders(reminders, getReminderText());
+    } catch (error) {
+      await get().updateSettings({ reminderTimes: lastDeliveredTimes });
+      await services.notifications.clearReminders();
+      throw error;
+    }
   }
 
   return {

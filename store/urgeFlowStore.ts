@@ -53,6 +53,7 @@ export function createUrgeFlowStore(rootStore: RootStore, initialStep: UrgeStep)
       localHour: toWallClock(now).hour(),
       streakHours: craving.at < goal.startAt ? null : getStreakHours(goal.startAt, craving.at),
       hasSlip: selectLatestSlip(root, goal.id) !== undefined,
+      isFollowUp: craving.id !== initialCraving?.id,
       activity: await root.loadGoalActivity(goal.id, getDayNumber(now)),
     };
     const lineId = selectOutcomeLine(moment, root.settings.lineHistory);

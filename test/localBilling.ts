@@ -3,7 +3,7 @@ import type { Billing, StorePurchase } from "@/services/billing";
 import type { SecureStore } from "@/services/secureStore";
 
 /** The store account's purchase. It survives Delete all data, as a real purchase would. */
-export const OWNED_RECEIPT_KEY = "local-billing.owned-receipt";
+const OWNED_RECEIPT_KEY = "local-billing.owned-receipt";
 
 /** What `buy` does: "cancelled", "pending", or the receipt to issue. */
 export const NEXT_PURCHASE_KEY = "local-billing.next-purchase";

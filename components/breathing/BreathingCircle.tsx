@@ -23,11 +23,11 @@ const RING_WIDTH = 4;
 /** The diameter of the solid center, as a fraction of the ring's. Every layer starts at this scale. */
 export const CORE_SCALE = 0.52;
 
-/** `stillOpacity` applies with reduced motion, where a layer keeps its full scale and fades instead. */
+/** With reduced motion a layer keeps `fullScale` and fades up to `reducedMotionOpacity`. */
 const LAYERS = [
-  { fullScale: 0.94, opacity: 0.1, stillOpacity: 0.15 },
-  { fullScale: 0.84, opacity: 0.2, stillOpacity: 0.3 },
-  { fullScale: 0.72, opacity: 1, stillOpacity: 0.7 },
+  { fullScale: 0.94, opacity: 0.1, reducedMotionOpacity: 0.15 },
+  { fullScale: 0.84, opacity: 0.2, reducedMotionOpacity: 0.3 },
+  { fullScale: 0.72, opacity: 1, reducedMotionOpacity: 0.7 },
 ];
 
 interface BreathingCircleProps {
@@ -82,14 +82,14 @@ export const BreathingCircle = memo(function BreathingCircle({ size, plan, origi
 function Layer({
   fullScale,
   opacity,
-  stillOpacity,
+  reducedMotionOpacity,
   expansion,
 }: (typeof LAYERS)[number] & { expansion: SharedValue<number> }) {
   const palette = usePalette();
   const isMotionReduced = useReducedMotion();
   const animatedStyle = useAnimatedStyle(() =>
     isMotionReduced
-      ? { opacity: stillOpacity * expansion.get(), transform: [{ scale: fullScale }] }
+      ? { opacity: reducedMotionOpacity * expansion.get(), transform: [{ scale: fullScale }] }
       : { opacity, transform: [{ scale: CORE_SCALE + (fullScale - CORE_SCALE) * expansion.get() }] },
   );
   return (

@@ -1,7 +1,7 @@
 import { useFormState } from "react-hook-form";
 
 import { StackScreen } from "@/components/shell/StackScreen";
-import { SubmitButton } from "@/components/shell/WriteNotice";
+import { SubmitButton } from "@/components/shell/SubmitButton";
 import type { Goal } from "@/domain/goal";
 import type { GoalInput } from "@/domain/goalForm";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
@@ -23,7 +23,8 @@ export function GoalEditor({ goal, isOwnWordsOnly }: { goal: Goal; isOwnWordsOnl
     const ownWordsPromptDismissed = goal.ownWordsPromptDismissed || isOwnWordsOnly || reason !== "" || plan !== "";
     await changeGoal(goal.id, {
       label: label ?? goal.label,
-      startAt,
+      // An undo can move the start while the form is open, so an unedited value is not written back.
+      ...(startAt !== form.formState.defaultValues?.startAt && { startAt }),
       dailyCost,
       unitsPerDay,
       reason,

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { DateTimeField } from "@/components/shell/DateTimeField";
 import { StackScreen } from "@/components/shell/StackScreen";
-import { SubmitButton } from "@/components/shell/WriteNotice";
+import { SubmitButton } from "@/components/shell/SubmitButton";
 import { FreeTextField } from "@/components/support/FreeTextField";
 import type { Goal } from "@/domain/goal";
 import { validateSlipTime } from "@/domain/slip";

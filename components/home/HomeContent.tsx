@@ -21,6 +21,9 @@ import { FollowUpCard } from "./FollowUpCard";
 import { MilestoneCard } from "./MilestoneCard";
 import { OwnWordsPrompt } from "./OwnWordsPrompt";
 
+/** The streak is already far larger than body text at its maximum scale. */
+const MAX_STREAK_FONT_SCALE = 1.1;
+
 export function HomeContent({ goal }: { goal: Goal }) {
   const { loadFollowUpCraving, loadGoalActivity } = useActions();
   const now = useNow();
@@ -63,7 +66,7 @@ function StreakSummary({ goal, activity, streakHours }: { goal: Goal; activity: 
         <Text color="inkSoft" isCentered>
           {t(activity.hasGaveInDuringStreak ? "home.neutralStreakLabel" : `home.streakLabels.${goal.kind}`)}
         </Text>
-        <Text variant="hero" isCentered isNumeric>
+        <Text variant="hero" maxFontSizeMultiplier={MAX_STREAK_FONT_SCALE} isCentered isNumeric>
           {formatDuration(streakHours)}
         </Text>
         <Text variant="detail" color="inkSoft" isCentered>

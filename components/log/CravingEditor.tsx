@@ -1,6 +1,6 @@
 import { DateTimeField } from "@/components/shell/DateTimeField";
 import { StackScreen } from "@/components/shell/StackScreen";
-import { SubmitButton } from "@/components/shell/WriteNotice";
+import { SubmitButton } from "@/components/shell/SubmitButton";
 import { Button } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";
 import { Segments } from "@/components/ui/Segments";
@@ -9,7 +9,7 @@ import { CravingFields } from "@/components/urge/CravingFields";
 import { ResetQuestion } from "@/components/urge/ResetQuestion";
 import { canChangeOutcome, OUTCOMES, type Craving } from "@/domain/craving";
 import type { Goal } from "@/domain/goal";
-import { applyPickedTime, projectToTimeZone } from "@/domain/time";
+import { applyPickedTime, projectToTimeZone } from "@/domain/pickerTime";
 import { useNow } from "@/hooks/useClock";
 import { useCravingEditor } from "@/hooks/useCravingEditor";
 import { useLocale } from "@/hooks/useRootState";
@@ -44,7 +44,7 @@ export function CravingEditor({
         {canChangeOutcome(initialCraving, now) ? (
           <Segments
             label={t("urge.question")}
-            options={OUTCOMES}
+            options={OUTCOMES.filter((outcome) => canChangeOutcome({ ...initialCraving, outcome }, now))}
             value={craving.outcome}
             getOptionLabel={(outcome) => t(`craving.outcomes.${outcome}`)}
             onChange={(outcome) => changeCraving({ outcome })}

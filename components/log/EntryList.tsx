@@ -25,7 +25,7 @@ const ADD_BUTTON_SIZE = 56;
 const DRAW_DISTANCE = 200;
 
 /** By default FlashList fills its first screen two rows at a time, with a layout pass after each pair. */
-const FIRST_SCREEN_IN_ONE_PASS = { initialDrawBatchSize: 12 };
+const INITIAL_BATCH_PROPS = { initialDrawBatchSize: 12 };
 
 const getRowKey = (row: LogRow) => row.key;
 const getRowType = (row: LogRow) => (row.type === "day" ? row.type : row.entry.type);
@@ -51,7 +51,7 @@ export function EntryList({ goal }: { goal: Goal }) {
             renderItem={renderRow}
             keyExtractor={getRowKey}
             getItemType={getRowType}
-            overrideProps={FIRST_SCREEN_IN_ONE_PASS}
+            overrideProps={INITIAL_BATCH_PROPS}
             drawDistance={DRAW_DISTANCE}
             tabIndex={0}
             onEndReached={loadNextPage}

@@ -6,14 +6,13 @@ import Trash from "lucide-react-native/icons/trash";
 
 import { ListRow, SwitchRow } from "@/components/ui/ListRow";
 import { useCanExport } from "@/hooks/useCanExport";
-import { useFocusedQuery } from "@/hooks/useFocusedQuery";
 import { useActions, useSetting } from "@/hooks/useRootState";
 import { t } from "@/i18n";
 
 import { SettingsSection } from "./SettingsSection";
 
 export function DataSettings() {
-  const { confirmDeletion, deleteAllData, runWrite, setCrashReportsOn } = useActions();
+  const { confirmDeletion, deleteAllData, runWrite, setCrashReportsOn, shareCrashReports } = useActions();
   const crashReportsOn = useSetting("crashReportsOn");
   const canExport = useCanExport();
 
@@ -32,7 +31,9 @@ export function DataSettings() {
         value={crashReportsOn}
         onChange={(isOn) => runWrite(() => setCrashReportsOn(isOn))}
       />
-      {crashReportsOn && <ShareCrashReportsRow />}
+      {crashReportsOn && (
+        <ListRow icon={FileText} title={t("settings.shareCrashReports")} onPress={() => runWrite(shareCrashReports)} />
+      )}
       <ListRow
         icon={Trash}
         title={t("settings.deleteAll")}
@@ -41,18 +42,5 @@ export function DataSettings() {
         onPress={() => confirmDeletion(t("settings.confirmDeleteAll", { returnObjects: true }), deleteAllData)}
       />
     </SettingsSection>
-  );
-}
-
-function ShareCrashReportsRow() {
-  const { loadCrashReports, runWrite, shareCrashReports } = useActions();
-  const count = useFocusedQuery(loadCrashReports).data?.length ?? 0;
-  return (
-    <ListRow
-      icon={FileText}
-      title={t("settings.shareCrashReports")}
-      detail={t("settings.crashReportCount", { count })}
-      onPress={count > 0 ? () => runWrite(shareCrashReports) : undefined}
-    />
   );
 }

@@ -23,7 +23,7 @@ export function ExportScreen() {
 }
 
 function ExportForm() {
-  const { exportBackup, handleDatabaseError } = useActions();
+  const { exportBackup, reportError } = useActions();
   const canHaveDrafts = useGoals().some((goal) => goal.kind === "no_contact");
   const [includeDrafts, setIncludeDrafts] = useState(false);
   const [progress, setProgress] = useState<number | null>(null);
@@ -33,7 +33,7 @@ function ExportForm() {
     setErrorMessage(undefined);
     setProgress(0);
     await exportBackup(includeDrafts, setProgress).catch((error: unknown) =>
-      setErrorMessage(t(handleDatabaseError(error) === "disk_full" ? "problems.diskFull" : "backup.exportProblem")),
+      setErrorMessage(reportError(error, t("backup.exportProblem"))),
     );
     setProgress(null);
   }

@@ -13,7 +13,7 @@ export function DatabaseGate({ children }: { children: ReactNode }) {
   if (status === "ready" || status === "opening") return children;
 
   const startOver = () => confirmDeletion(t("problems.confirmStartOver", { returnObjects: true }), deleteHistory);
-  // A full disk or a lock passes, and deleting the history would not be the remedy.
+  // disk_full and locked are transient, so deletion is not offered.
   const offersStartOver = status !== "disk_full" && status !== "locked";
 
   return (

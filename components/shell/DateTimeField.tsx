@@ -1,7 +1,8 @@
 import { Button } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";
 import { Row } from "@/components/ui/Layout";
-import { snapPickedTime, toLocalInstant } from "@/domain/time";
+import { snapPickedTime } from "@/domain/pickerTime";
+import { toLocalInstant } from "@/domain/time";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useActiveColorScheme, usePalette } from "@/hooks/usePalette";
 import { useLocale } from "@/hooks/useRootState";

@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { Keyboard } from "react-native";
 
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { Toast } from "@/components/ui/Toast";
@@ -14,6 +15,8 @@ export function FeedbackHost() {
 
   useEffect(() => {
     if (!toast) return undefined;
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
     screenReader.announceText(toast.message);
     const timer = setTimeout(hideToast, toast.action ? DURATION_MS.toastWithAction : DURATION_MS.toast);
     return () => clearTimeout(timer);

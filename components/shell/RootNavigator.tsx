@@ -3,8 +3,10 @@ import { StatusBar } from "expo-status-bar";
 
 import { BreathingPreload } from "@/components/breathing/BreathingPreload";
 import { DURATION_MS } from "@/constants/durations";
-import { useBackgroundTasks } from "@/hooks/useBackgroundTasks";
+import { useLaunchTasks } from "@/hooks/useLaunchTasks";
+import { useMinuteTick } from "@/hooks/useMinuteTick";
 import { useActiveColorScheme, usePalette } from "@/hooks/usePalette";
+import { useReminderSync, useReminderTaps } from "@/hooks/useReminders";
 import { useNeedsOnboarding, useRootState } from "@/hooks/useRootState";
 
 import { FeedbackHost } from "./FeedbackHost";
@@ -21,7 +23,6 @@ const DATA_ROUTES = [
   "goals/[id]/reset",
   "goals/[id]/words",
   "goals/index",
-  "goals/new",
   "milestones",
   "paywall",
 ];
@@ -31,7 +32,10 @@ export function RootNavigator() {
   const colorScheme = useActiveColorScheme();
   const needsOnboarding = useNeedsOnboarding();
   const isDatabaseReady = useRootState((state) => state.databaseStatus === "ready");
-  useBackgroundTasks();
+  useMinuteTick();
+  useReminderSync();
+  useReminderTaps();
+  useLaunchTasks();
 
   return (
     <>
@@ -45,6 +49,8 @@ export function RootNavigator() {
           <Stack.Screen name="import" />
         </Stack.Protected>
         <Stack.Protected guard={isDatabaseReady && !needsOnboarding}>
+          {/* A back swipe would discard every step at once. */}
+          <Stack.Screen name="goals/new" options={{ gestureEnabled: false }} />
           {DATA_ROUTES.map((name) => (
             <Stack.Screen key={name} name={name} />
           ))}

@@ -3,7 +3,7 @@ import CloudSun from "lucide-react-native/icons/cloud-sun";
 import House from "lucide-react-native/icons/house";
 import NotebookText from "lucide-react-native/icons/notebook-text";
 import Settings from "lucide-react-native/icons/settings";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
@@ -32,7 +32,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touchable
             key={name}
-            role="tab"
+            // iOS has no accessibility trait for a tab.
+            role={Platform.OS === "ios" ? "button" : "tab"}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}

@@ -3,11 +3,11 @@ import { StyleSheet } from "react-native";
 
 import { RADIUS } from "@/constants/radii";
 import { SPACE } from "@/constants/spacing";
-import { usePalette } from "@/hooks/usePalette";
 
 import { Icon, type IconSource } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useChoiceColors } from "./useChoiceColors";
 
 interface ChipProps {
   label: string;
@@ -30,13 +30,6 @@ export function Chip({ label, isChecked, icon = isChecked ? Check : undefined, o
       <Text color={textColor}>{label}</Text>
     </Touchable>
   );
-}
-
-export function useChoiceColors(isChecked: boolean | undefined) {
-  const palette = usePalette();
-  return isChecked
-    ? ({ textColor: "onBrand", colorStyle: { backgroundColor: palette.brand, borderColor: palette.brand } } as const)
-    : ({ textColor: "ink", colorStyle: { backgroundColor: palette.card, borderColor: palette.outline } } as const);
 }
 
 const styles = StyleSheet.create({

@@ -16,7 +16,9 @@ export function Heading({ title, body, variant = "headline", color, isCentered, 
   const { screenReader } = useServices();
   const headingRef = useRef<View>(null);
   useEffect(() => {
-    if (headingRef.current) screenReader.moveFocus(headingRef.current);
+    // The native view is mounted only after the task in which this effect runs.
+    const timer = setTimeout(() => headingRef.current && screenReader.moveFocus(headingRef.current), 0);
+    return () => clearTimeout(timer);
   }, [screenReader]);
 
   return (

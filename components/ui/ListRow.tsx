@@ -82,7 +82,7 @@ export function SwitchRow({
       value={value}
       onValueChange={onChange}
       hitSlop={SPACE.md}
-      thumbColor={palette.card}
+      thumbColor={palette.switchThumb}
       trackColor={{ false: palette.outline, true: palette.brand }}
       ios_backgroundColor={palette.outline}
     />

@@ -26,7 +26,7 @@ export function Segments<Value>(props: SegmentsProps<Value>) {
 
 function SystemSegments<Value>({ label, options, value, getOptionLabel, onChange }: SegmentsProps<Value>) {
   const palette = usePalette();
-  const { fontFamily, fontSize } = TEXT_VARIANTS.detailStrong;
+  const { fontSize } = TEXT_VARIANTS.detailStrong;
   return (
     <NativeSegmentedControl
       accessibilityLabel={label}
@@ -36,8 +36,8 @@ function SystemSegments<Value>({ label, options, value, getOptionLabel, onChange
       appearance={useActiveColorScheme()}
       backgroundColor={palette.wash}
       tintColor={palette.brand}
-      fontStyle={{ fontFamily, fontSize, color: palette.inkSoft }}
-      activeFontStyle={{ fontFamily, fontSize, color: palette.onBrand }}
+      fontStyle={{ fontSize, color: palette.inkSoft }}
+      activeFontStyle={{ fontSize, color: palette.onBrand }}
       style={styles.system}
     />
   );
@@ -48,25 +48,29 @@ function WrappingSegments<Value>({ label, options, value, getOptionLabel, onChan
   const minWidth = `${Math.floor(100 / options.length)}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, { backgroundColor: palette.wash }]}>
-      {options.map((option) => (
-        <Touchable
-          key={String(option)}
-          role="radio"
-          aria-checked={option === value}
-          onPress={() => onChange(option)}
-          style={[styles.segment, { minWidth }, option === value && { backgroundColor: palette.brand }]}
-        >
-          <Text variant="detailStrong" color={option === value ? "onBrand" : "inkSoft"} isCentered>
-            {getOptionLabel(option)}
-          </Text>
-        </Touchable>
-      ))}
+      <View style={styles.row}>
+        {options.map((option) => (
+          <Touchable
+            key={String(option)}
+            role="radio"
+            aria-checked={option === value}
+            onPress={() => onChange(option)}
+            style={[styles.segment, { minWidth }, option === value && { backgroundColor: palette.brand }]}
+          >
+            <Text variant="detailStrong" color={option === value ? "onBrand" : "inkSoft"} isCentered>
+              {getOptionLabel(option)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   system: { height: MIN_SIZE.target },
-  group: { flexDirection: "row", flexWrap: "wrap", borderRadius: RADIUS.md, padding: 2 },
+  group: { borderRadius: RADIUS.md, padding: 2 },
+  // No padding here: when wrapping, Yoga resolves a percentage minWidth against the row's outer width.
+  row: { flexDirection: "row", flexWrap: "wrap" },
   segment: { flexGrow: 1, borderRadius: RADIUS.md - 2, paddingHorizontal: SPACE.xs },
 });

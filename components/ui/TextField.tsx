@@ -1,4 +1,3 @@
-import type { Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { RADIUS } from "@/constants/radii";
@@ -10,7 +9,6 @@ import { usePalette } from "@/hooks/usePalette";
 import { Field } from "./Field";
 
 export interface TextFieldProps extends Omit<TextInputProps, "maxLength"> {
-  ref?: Ref<TextInput>;
   label: string;
   value: string;
   status?: string;

@@ -1,10 +1,10 @@
 import { StyleSheet } from "react-native";
 
-import { useChoiceColors } from "@/components/ui/Chip";
 import { Field } from "@/components/ui/Field";
 import { Row } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { useChoiceColors } from "@/components/ui/useChoiceColors";
 import { RADIUS } from "@/constants/radii";
 import { MIN_SIZE } from "@/constants/sizes";
 import { INTENSITIES, type Intensity } from "@/domain/craving";

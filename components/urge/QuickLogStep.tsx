@@ -1,15 +1,11 @@
-import { useState } from "react";
-
 import { FlowScreen } from "@/components/shell/FlowScreen";
-import { SubmitButton } from "@/components/shell/WriteNotice";
+import { SubmitButton } from "@/components/shell/SubmitButton";
 import { Heading } from "@/components/ui/Heading";
 import { Spacer } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
 import type { Craving } from "@/domain/craving";
 import type { Goal } from "@/domain/goal";
-import { canOfferReset } from "@/domain/slip";
 import type { OutcomeResponse } from "@/domain/voice/lines";
-import { useLatestSlip } from "@/hooks/useRootState";
 import type { UrgeFlow } from "@/hooks/useUrgeFlow";
 import { t } from "@/i18n";
 import { formatOutcomeResponse } from "@/i18n/outcomeResponse";
@@ -26,15 +22,13 @@ interface QuickLogStepProps {
 }
 
 export function QuickLogStep({ flow, goal, craving, response }: QuickLogStepProps) {
-  const [resetsStreak, setResetsStreak] = useState(false);
-  const offersReset = canOfferReset(craving, goal, useLatestSlip(goal.id));
   const { failure, autosave } = flow.write;
 
   return (
     <FlowScreen
       onClose={flow.closeFlow}
       onBack={flow.returnToOutcome}
-      footer={<SubmitButton failure={failure} onSubmit={() => flow.finishFlow(offersReset && resetsStreak)} />}
+      footer={<SubmitButton failure={failure} onSubmit={flow.finishFlow} />}
     >
       <Heading {...formatOutcomeResponse(response)} />
       <CravingFields
@@ -42,7 +36,7 @@ export function QuickLogStep({ flow, goal, craving, response }: QuickLogStepProp
         craving={craving}
         onChange={(changes) => autosave(() => flow.changeDetails(changes))}
       />
-      {offersReset && <ResetQuestion value={resetsStreak} onChange={setResetsStreak} />}
+      {flow.offersReset && <ResetQuestion value={flow.resetsStreak} onChange={flow.setIsResetChosen} />}
       <DraftButton flow={flow} />
       <Spacer />
       {!failure && (

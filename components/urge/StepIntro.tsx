@@ -6,7 +6,7 @@ import { Text } from "@/components/ui/Text";
 import { t } from "@/i18n";
 
 /** A shorter time goes unmentioned, since naming it would read as a reproach. */
-const MIN_MENTIONED_SECONDS = 14;
+const MIN_MENTIONED_SECONDS = 15;
 
 export function StepIntro({
   title,

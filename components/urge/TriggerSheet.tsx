@@ -33,10 +33,15 @@ export function TriggerSheet({ onAdd, onClose, children }: TriggerSheetProps) {
     });
   }
 
+  function closeSheet(): void {
+    addTrigger();
+    onClose();
+  }
+
   return (
     <Sheet
       title={t("craving.allTriggers")}
-      onClose={onClose}
+      onClose={closeSheet}
       onDone={name === "" ? onClose : () => addTrigger(onClose)}
     >
       <FreeTextField

@@ -20,13 +20,16 @@ export function OutlookRow({ forecast, onPress }: { forecast: ReadyForecast; onP
       const values = { level: t(`weather.levels.${outlook.level}`), hours: formatBlockRange(outlook.blockIndex) };
       return t(outlook.isCurrent ? "weather.currentBlock" : "weather.nextBlock", values);
     }
+    if (outlook.level === "incomplete") return t("weather.incomplete");
     if (outlook.level === "calm") return t("weather.calmRest");
     return t("weather.unobserved", { weekdays: t(`weather.weekdays.${toWallClock(now).day()}`) });
   }
 
   return (
     <ListRow
-      icon={outlook.level === "unknown" ? CircleDashed : LEVEL_STYLES[outlook.level].icon}
+      icon={
+        outlook.level === "unknown" || outlook.level === "incomplete" ? CircleDashed : LEVEL_STYLES[outlook.level].icon
+      }
       title={getTitle()}
       detail={second ? t("weather.busiestTwo", { first, second }) : t("weather.busiestOne", { first })}
       onPress={onPress}

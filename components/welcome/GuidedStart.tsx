@@ -5,7 +5,7 @@ import { useWatch } from "react-hook-form";
 import { CostFields, KindField, LabelField } from "@/components/goals/GoalFields";
 import { BreatheButton } from "@/components/shell/BreatheButton";
 import { NavigationButton } from "@/components/shell/NavigationButton";
-import { SubmitButton } from "@/components/shell/WriteNotice";
+import { SubmitButton } from "@/components/shell/SubmitButton";
 import { Button } from "@/components/ui/Button";
 import { Heading } from "@/components/ui/Heading";
 import { Column, Row, Spacer } from "@/components/ui/Layout";
@@ -49,6 +49,8 @@ export function GuidedStart({ onClose }: { onClose?: () => void }) {
       if (await form.trigger(FIELDS_BY_STEP[step])) setStepIndex(stepIndex + 1);
       return;
     }
+    // A cost typed before the kind was changed is no longer on screen.
+    if (!isSubstance(kind)) form.setValue("dailyCost", "");
     await form.handleSubmit(async (input) => {
       await addGoal(goalId, input);
       onClose?.();

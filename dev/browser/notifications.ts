@@ -1,6 +1,6 @@
 import type { Notifications } from "@/services/notifications";
 
-export const SCHEDULED_NOTIFICATIONS_KEY = "dev.scheduled-notifications";
+const SCHEDULED_NOTIFICATIONS_KEY = "dev.scheduled-notifications";
 
 /** Grants permission and records the schedule in localStorage. It delivers nothing. */
 export const notifications: Notifications = {

@@ -55,3 +55,8 @@ test.each([
 test("the two busiest blocks are listed in time order", () => {
   expect(getBusiestBlocks({ combinedScores: [0, 0, 0.7, 0.2, 0, 0, 1, 0] })).toEqual([2, 6]);
 });
+
+test("one morning log on a new weekday does not make its evening calm", () => {
+  const forecast = buildForecast([buildCraving({ at: NOW - 4 * HOUR_MS }), ...buildEveningCravings(5)]);
+  expect(getTodayOutlook(forecast, localNow)).toEqual({ level: "incomplete" });
+});

@@ -3,18 +3,10 @@ import { buildCraving } from "@/test/support/records";
 import { computeForecast } from "../forecast";
 import { groupEntriesByDay, mergeLogEntries } from "../logEntries";
 import { computePatterns } from "../patterns";
+import { applyPickedTime, projectToTimeZone, snapPickedTime } from "../pickerTime";
 import { planReminders } from "../reminders";
 import { getStreakHours } from "../streak";
-import {
-  applyPickedTime,
-  DAY_MS,
-  HOUR_MS,
-  projectToTimeZone,
-  resolveLocalTime,
-  snapPickedTime,
-  toLocalInstant,
-  toWallClock,
-} from "../time";
+import { DAY_MS, HOUR_MS, resolveLocalTime, toLocalInstant, toWallClock } from "../time";
 
 describe.each([
   ["America/New_York", "2027-03-14", 23],

@@ -11,7 +11,7 @@ const TIME_ADVERB =
   "(again|already|any ?more|no more|(next|this) (week|month|year)|for good|forever|(right )?now|rn|sometimes|soon|today|tomorrow|tonight)";
 
 /** Asserts that the clause ends, or continues with a word that does not change the meaning of the phrase. */
-export const CLAUSE_END = `(?=[.]| (${CONJUNCTION}|${TIME_ADVERB}|anyway|at all|i|im|is|its|lol|tbh|was)[^0-~])`;
+export const CLAUSE_END = `(?=[.]| (${CONJUNCTION}|${TIME_ADVERB}|anyway|at all|i|im|is|its|lol|tbh|was|without (you|u|him|her|them))[^0-~])`;
 
 export const WANT_TO = "((wants?|wanted|wanting|needs?|like|love|ready|deserve|urges?|tempted|wish|hoping) (to|2))";
 export const DONT_WANT_TO =

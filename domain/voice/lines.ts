@@ -11,6 +11,8 @@ export interface Moment {
   /** Null if the craving precedes the start of the current streak. */
   streakHours: number | null;
   hasSlip: boolean;
+  /** The outcome was given on Home, possibly hours after the urge. */
+  isFollowUp: boolean;
   activity: GoalActivity;
 }
 
@@ -19,37 +21,38 @@ const BUSY_DAY_COUNT = 3;
 
 const isLateNight = (localHour: number) => localHour >= 23 || localHour < 5;
 
-const listGeneralLines = ({ outcome, kind }: Moment) => listLineIds(`${outcome}.${kind}`, [1, 2, 3, 4, 5]);
+function listGeneralLines({ outcome, kind, localHour }: Moment) {
+  const [firstLine, ...otherLines] = listLineIds(`${outcome}.${kind}`, [1, 2, 3, 4, 5]);
+  const nightLines = isLateNight(localHour) ? listLineIds(`${outcome}.lateNight`, [1, 2, 3]) : [];
+  return [firstLine, ...nightLines, ...otherLines] as const;
+}
 
 function listResistedLines(moment: Moment) {
-  const { activity, hasSlip, streakHours, localHour } = moment;
+  const { activity, hasSlip, isFollowUp, streakHours } = moment;
   if (activity.resistedCount === 1) return listLineIds("resisted.first", [1, 2]);
   if (hasSlip && streakHours !== null && activity.hasOneResistedInStreak) {
     return listLineIds("resisted.firstSinceSlip", [1, 2]);
   }
-  const generalLines = [...listGeneralLines(moment), ...listLineIds("resisted.total", [1, 2])] as const;
-  if (activity.resistedTodayCount >= BUSY_DAY_COUNT) {
-    return [...listLineIds("resisted.busyDay", [1, 2, 3, 4]), ...generalLines] as const;
-  }
-  return isLateNight(localHour) ? listLineIds("resisted.lateNight", [1, 2, 3]) : generalLines;
+  const totalLines = listLineIds("resisted.total", [1, 2]);
+  if (isFollowUp) return totalLines;
+  const otherLines = [...listGeneralLines(moment), ...totalLines] as const;
+  const isBusyDay = activity.resistedTodayCount >= BUSY_DAY_COUNT;
+  return isBusyDay ? ([...listLineIds("resisted.busyDay", [1, 2, 3, 4]), ...otherLines] as const) : otherLines;
 }
 
 function listGaveInLines(moment: Moment) {
-  const { activity, streakHours, localHour } = moment;
+  const { activity, hasSlip, isFollowUp, kind, streakHours } = moment;
+  if (isFollowUp) return listLineIds("gave_in.followUp", [1, 2]);
   if (activity.gaveInTodayCount >= BUSY_DAY_COUNT) return listLineIds("gave_in.busyDay", [1, 2, 3, 4, 5, 6]);
-  if (streakHours === 0) return listLineIds("gave_in.firstHour", [1, 2]);
+  if (streakHours === 0 && !hasSlip) return listLineIds("gave_in.firstHour", [1, 2]);
 
-  const generalLines = isLateNight(localHour)
-    ? ([...listLineIds("gave_in.lateNight", [1, 2, 3]), ...listGeneralLines(moment)] as const)
-    : listGeneralLines(moment);
-  const hasSeveralDays = streakHours !== null && streakHours >= 48;
-  return hasSeveralDays && activity.gaveInTodayCount <= 1
-    ? ([...listLineIds("gave_in.afterDays", [1, 2]), ...generalLines] as const)
-    : generalLines;
-}
-
-function listUndecidedLines(moment: Moment) {
-  return isLateNight(moment.localHour) ? listLineIds("undecided.lateNight", [1, 2, 3]) : listGeneralLines(moment);
+  const generalLines = listGeneralLines(moment);
+  if (streakHours === null || streakHours < 48 || activity.gaveInTodayCount > 1) return generalLines;
+  const streakLines = listLineIds("gave_in.afterDays", [1, 2]);
+  // For no contact, the lines about the feeling rank above the lines about the count.
+  return kind === "no_contact"
+    ? ([...generalLines, ...streakLines] as const)
+    : ([...streakLines, ...generalLines] as const);
 }
 
 /** Selects the response to an outcome. Every candidate list has at least two lines, so none repeats in a row. */
@@ -60,7 +63,7 @@ export function selectOutcomeLine(moment: Moment, history: readonly string[]) {
     case "gave_in":
       return selectLeastRecent(listGaveInLines(moment), history);
     case "undecided":
-      return selectLeastRecent(listUndecidedLines(moment), history);
+      return selectLeastRecent(listGeneralLines(moment), history);
   }
 }
 
@@ -86,5 +89,5 @@ export function selectIdea(kind: GoalKind, localHour: number, history: readonly 
 /** Selects the toast after Save, the first point at which the intensity is known. */
 export function selectSavedLine(outcome: Outcome, intensity: Intensity, history: readonly string[]) {
   const group = outcome === "resisted" && intensity >= STRONG_INTENSITY ? "resistedStrong" : outcome;
-  return selectLeastRecent(listLineIds(`saved.${group}`, [1, 2, 3]), history);
+  return selectLeastRecent(listLineIds(`saved.${group}`, [1, 2, 3, 4, 5]), history);
 }

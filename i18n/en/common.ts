@@ -42,7 +42,7 @@ export const validation = {
 
 export const problems = {
   write: "That didn't save. Your words are still here.",
-  writeShort: "That didn't save.",
+  action: "That didn't work.",
   diskFull: "Your phone is out of space. Free a little, then retry.",
   read: { title: "That didn't load", body: "Nothing has been changed. Give it another try." },
   discard: {

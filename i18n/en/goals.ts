@@ -5,7 +5,7 @@ export const welcome = {
     title: "When does your count begin?",
     body: "Right now is a fine answer. If you stopped earlier, choose that time.",
   },
-  cost: { title: "What did it cost you?", body: "A rough guess is enough, and you can leave it blank." },
+  cost: { title: "What did you usually spend?", body: "A rough guess is enough, and you can leave it blank." },
   privacy: { title: "This stays with you", body: "All your data stays on this phone." },
   noAccount: { title: "No account", detail: "Leeward never asks who you are." },
   noUpload: { title: "Nothing is uploaded", detail: "Your logs, notes and drafts aren't sent or backed up." },

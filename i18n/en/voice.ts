@@ -4,7 +4,7 @@ const breathing = {
     2: "Nothing needs deciding right now.",
     3: "Let your shoulders drop a little.",
     4: "You can feel an urge without following it.",
-    5: "Notice where it sits in your body. It can stay there.",
+    5: "Notice where you feel tense. It can stay there.",
     6: "Let the out-breath be slow, like cooling soup.",
     7: "If your mind wanders, the next breath is a way back.",
     8: "Unclench your jaw. Let your hands go soft.",
@@ -20,7 +20,7 @@ const breathing = {
     2: "Wanting to smoke is a feeling. It isn't an order.",
   },
   vaping: {
-    1: "Your hands can rest. There's nothing to reach for yet.",
+    1: "Your hands can rest for a moment.",
     2: "Reaching for it is quick. This part gets to be slow.",
   },
   no_contact: {
@@ -50,7 +50,7 @@ const resisted = {
     1: { title: "You've let {{resistedTodayCount}} pass today.", body: "That takes effort. Go easy on yourself." },
     2: { title: "You met this one too.", body: "That makes {{resistedTodayCount}} you've let pass today." },
     3: { title: "A day of small choices.", body: "It makes sense if you're tired. This one is behind you." },
-    4: { title: "One at a time, still.", body: "{{resistedTodayCount}} so far today. The rest can wait their turn." },
+    4: { title: "One at a time, still.", body: "{{resistedTodayCount}} so far today. Take a moment." },
   },
   lateNight: {
     1: { title: "You let it pass, even this late.", body: "Nothing else needs doing tonight." },
@@ -66,7 +66,7 @@ const resisted = {
   },
   vaping: {
     1: { title: "You didn't reach for it.", body: "Something automatic just became a choice." },
-    2: { title: "You left that puff alone.", body: "The wanting may linger. The choice is made." },
+    2: { title: "You went without that one.", body: "The wanting may linger. The choice is made." },
     3: { title: "You caught that one.", body: "They can be quick, and you noticed in time." },
     4: { title: "A moment without the vape.", body: "You're finding out what those are like." },
     5: { title: "You made some room.", body: "Whatever helped is worth remembering." },
@@ -90,10 +90,14 @@ const resisted = {
 const gaveIn = {
   afterDays: {
     1: { title: "Those {{streakDays}} days still count.", body: "The next choice is a new one." },
-    2: { title: "One moment, in {{streakDays}} days.", body: "You can carry on from the very next urge." },
+    2: { title: "Your {{streakDays}} days of practice stand.", body: "You can carry on from the very next urge." },
+  },
+  followUp: {
+    1: { title: "Thank you for coming back to it.", body: "Note what made that one hard, if you like." },
+    2: { title: "You paused first. That happened too.", body: "The next choice is a new one." },
   },
   firstHour: {
-    1: { title: "The start is often the hardest part.", body: "Try one slow breath before the next one." },
+    1: { title: "The start is often the hardest part.", body: "When an urge comes, try one slow breath." },
     2: { title: "You've only just begun.", body: "There's no need to wait for tomorrow to go on." },
   },
   busyDay: {
@@ -112,7 +116,7 @@ const gaveIn = {
   smoking: {
     1: { title: "It happened, and you're here.", body: "If there are more nearby, put them out of reach." },
     2: { title: "You're still someone who's quitting.", body: "Step away from where you smoked." },
-    3: { title: "That one doesn't decide the next.", body: "Rinse your mouth and go on with your day." },
+    3: { title: "That one doesn't decide the next.", body: "Rinse your mouth and change rooms." },
     4: { title: "That was a hard moment.", body: "Note what came just before. It's useful to know." },
     5: { title: "Your reasons haven't changed.", body: "Pick one thing to do with your hands next time." },
   },
@@ -121,14 +125,14 @@ const gaveIn = {
     2: { title: "It can happen so quickly.", body: "Next time, try one breath before you reach." },
     3: { title: "That one doesn't decide the next.", body: "Have a sip of water and change rooms." },
     4: { title: "You're still someone who's quitting.", body: "Note what came just before. It's useful to know." },
-    5: { title: "Your reasons haven't changed.", body: "Find something else for that pocket." },
+    5: { title: "Your reasons haven't changed.", body: "Keep gum or a pen where the vape usually is." },
   },
   no_contact: {
     1: { title: "Missing someone makes sense.", body: "What do you need now?" },
     2: { title: "Reaching out is a human thing.", body: "You don't have to follow it up or explain it." },
     3: { title: "You can step back again.", body: "Set the phone face down for a little while." },
     4: { title: "That came from a tender place.", body: "Think of one person who is easy to be around." },
-    5: { title: "Your space is still yours.", body: "Whatever comes back, you can take your time." },
+    5: { title: "Your space is still yours.", body: "You don't have to watch for a reply." },
   },
   other: {
     1: { title: "It happened, and you're here.", body: "Do one small, kind thing for yourself next." },
@@ -141,8 +145,8 @@ const gaveIn = {
 
 const undecided = {
   lateNight: {
-    1: { title: "This can wait for morning.", body: "Things can feel more urgent at night." },
-    2: { title: "It's late. Go gently.", body: "Nothing has to be settled tonight." },
+    1: { title: "Nothing needs an answer tonight.", body: "Things can feel more urgent at night." },
+    2: { title: "It's late. Go gently.", body: "Being tired can make an urge louder." },
     3: { title: "Just this part of the night.", body: "A few minutes is far enough to look." },
   },
   smoking: {
@@ -154,16 +158,16 @@ const undecided = {
   },
   vaping: {
     1: { title: "No need to decide yet.", body: "Let's give it a little more room." },
-    2: { title: "You haven't vaped on this one.", body: "You can leave it that way a few minutes longer." },
+    2: { title: "You're still choosing.", body: "You can take a few minutes longer." },
     3: { title: "Not now is an answer too.", body: "It doesn't have to be about the whole day." },
     4: { title: "This one is hanging around.", body: "Some do. Your hands might like a job." },
     5: { title: "You're off autopilot.", body: "Whatever comes next, you get to choose it." },
   },
   no_contact: {
     1: { title: "No need to decide yet.", body: "Let's give it a little more room." },
-    2: { title: "The words will keep.", body: "If they're true now, they'll be true tomorrow." },
+    2: { title: "The words can go somewhere else.", body: "You can write them here without sending them." },
     3: { title: "You can feel both things.", body: "Wanting to reach out, and wanting your space." },
-    4: { title: "Nothing has been sent.", body: "You can leave it that way a few minutes longer." },
+    4: { title: "This one is still unsent.", body: "You can leave it that way a few minutes longer." },
     5: { title: "What are you hoping for?", body: "Comfort, an answer, company? There may be another way to it." },
   },
   other: {
@@ -202,8 +206,8 @@ const ideas = {
     10: "Take a short walk with empty pockets.",
   },
   no_contact: {
-    1: "Message a friend instead. One line is enough.",
-    2: "Leave your phone in another room for ten minutes.",
+    1: "Leave your phone in another room for ten minutes.",
+    2: "Make one small plan for this week, just for you.",
     3: "Make some tea and hold the mug with both hands.",
     4: "Finish this sentence for yourself: right now I need…",
     5: "Put on a familiar show that is only yours.",
@@ -211,7 +215,7 @@ const ideas = {
     7: "Name five things you can see and three you can hear.",
     8: "Walk around the block without your phone.",
     9: "Call a friend and ask about their day.",
-    10: "Make one small plan for this week, just for you.",
+    10: "Message a friend instead. One line is enough.",
   },
   other: {
     1: "Move to a different room or a different seat.",
@@ -232,14 +236,30 @@ const saved = {
     1: "Saved. That was a strong one, and you let it pass.",
     2: "Saved. It pulled hard, and you stayed.",
     3: "Saved. A strong urge, and still your choice.",
+    4: "Saved. That one took a lot. Rest a moment.",
+    5: "Saved. Now you know you can meet a strong one.",
   },
-  resisted: { 1: "Saved. That one is behind you.", 2: "Saved. On you go.", 3: "Saved. One choice at a time." },
+  resisted: {
+    1: "Saved. That one is behind you.",
+    2: "Saved. Take it easy.",
+    3: "Saved. One choice at a time.",
+    4: "Saved.",
+    5: "Saved. Breathing is here if it comes back.",
+  },
   gave_in: {
     1: "Saved. Go gently.",
     2: "Saved. Thank you for checking in.",
     3: "Saved. Come back whenever you like.",
+    4: "Saved.",
+    5: "Saved. Be kind to yourself.",
   },
-  undecided: { 1: "Saved. Take your time.", 2: "Saved. There's no rush.", 3: "Saved. Breathing is one tap away." },
+  undecided: {
+    1: "Saved. Take your time.",
+    2: "Saved. There's no rush.",
+    3: "Saved. Breathing is one tap away.",
+    4: "Saved.",
+    5: "Saved. You can say later how it went.",
+  },
 };
 
 /** Keys are the line ids that domain/voice selects. */
@@ -250,7 +270,11 @@ export const voice = {
   undecided,
   ideas,
   saved,
-  progress_zero: "Pausing to notice it counts.",
-  progress_one: "The urge you let pass is still yours.",
-  progress_other: "The {{count}} urges you let pass are still yours.",
+  progress_zero: "You stopped to notice.",
+  progress_one: "You've let one pass before, and that stands.",
+  progress_other: "You've let {{count}} urges pass, and that stands.",
+  progressAfterDays_zero: "You stopped to notice.",
+  progressAfterDays_one: "So does the time you let an urge pass.",
+  progressAfterDays_other: "So do the {{count}} urges you let pass.",
+  progressToday: "You also let {{resistedTodayCount}} pass today.",
 };

@@ -85,6 +85,17 @@ describe("buying", () => {
     await relaunched.getState().refreshEntitlement();
     expect(relaunched.getState().entitlement.state).toBe("active");
   });
+
+  test("with a pending payment stays pending despite an earlier refund", async () => {
+    const { getState, api, billing } = await launchWithBilling();
+    await getState().updateEntitlement({ state: "failed", purchaseId: "refunded-id" });
+    api.restorePurchase.mockResolvedValue(buildRefusal("purchase_refunded"));
+    billing.buy.mockResolvedValue({ status: "pending" });
+    billing.restore.mockResolvedValue([]);
+    await getState().buyPremium();
+    await getState().refreshEntitlement();
+    expect(getState().entitlement.state).toBe("pending");
+  });
 });
 
 describe("restoring", () => {

@@ -90,3 +90,10 @@ test("a reset that fails partway changes nothing", async () => {
   await expect(getState().saveCravingWithReset(buildCraving({ outcome: "gave_in" }))).rejects.toThrow("disk I/O error");
   expect(queryRows("SELECT id FROM slips UNION SELECT id FROM cravings")).toEqual([]);
 });
+
+test("a reset picked at a craving's minute leaves that craving out of the new streak", async () => {
+  const { getState, resetStreakAt } = await launchWithStreak(9);
+  await getState().saveCraving(buildCraving({ at: NOW - HOUR_MS + 41_000, outcome: "gave_in" }));
+  await resetStreakAt(NOW - HOUR_MS);
+  expect(await getState().loadGoalActivity("goal-1", 0)).toMatchObject({ hasGaveInDuringStreak: false });
+});

@@ -65,3 +65,10 @@ test("a reminder names no goal, habit or number", async () => {
   const { title, body } = services.notifications.scheduleReminders.mock.lastCall[1];
   expect(`${title} ${body}`).not.toMatch(/smok|vap|contact|urge|crav|storm|\d|undefined/i);
 });
+
+test("after a scheduling failure no reminder is shown as planned", async () => {
+  const { getState, services } = await launchWithReminders();
+  services.notifications.scheduleReminders.mockRejectedValue(new Error("alarm limit"));
+  await expect(getState().syncReminders()).rejects.toThrow("alarm limit");
+  expect(getState().settings.reminderTimes).toEqual([]);
+});

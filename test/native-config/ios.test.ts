@@ -1,7 +1,6 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
-
 import { introspectConfig, PROJECT_ROOT, resolveAppleModules } from "./expoCli";
 
 const { config, ios } = introspectConfig();

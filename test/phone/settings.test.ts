@@ -4,13 +4,15 @@ import * as Notifications from "expo-notifications";
 import { shareAsync } from "expo-sharing";
 import { Linking } from "react-native";
 
+import { HOUR_MS } from "@/domain/time";
 import { buildEveningCravings, buildGoal } from "@/test/support/records";
 
 import {
+  advanceTime,
   changeAppState,
   finishTransitions,
+  openTab,
   pressButtons,
-  pressControl,
   renderApp,
   setNotificationPermission,
   toggleSwitch,
@@ -21,7 +23,7 @@ describe("reminders", () => {
 
   beforeEach(async () => {
     await renderApp({ records: { cravings: buildEveningCravings(8) }, isPremium: true });
-    await pressControl("tab", "Settings");
+    await openTab("Settings");
   });
 
   test("ask for no permission until the switch is used", () => {
@@ -37,7 +39,17 @@ describe("reminders", () => {
     });
   });
 
-  test("open breathing when tapped", async () => {
+  test("are planned again after a log change", async () => {
+    await toggleSwitch(switchName, true);
+    await advanceTime(2000);
+    Notifications.scheduleNotificationAsync.mockClear();
+    await pressButtons("Breathe", "Skip", "Log a craving", "Resisted");
+    await advanceTime(2000);
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(7);
+  });
+
+  test("start breathing when tapped, even over a finished exercise", async () => {
+    await pressButtons("Breathe", "Skip");
     await act(async () => Notifications.addNotificationResponseReceivedListener.mock.lastCall[0]());
     expect(await screen.findByText("Breathe in")).toBeOnTheScreen();
   });
@@ -61,7 +73,7 @@ describe("reminders", () => {
       setNotificationPermission({ status: "granted", granted: true });
       await changeAppState("active");
       await finishTransitions();
-      expect(screen.getByRole("switch", { name: switchName })).toBeChecked();
+      expect(screen.getByText(/^Next: Thu, Jan 7/)).toBeOnTheScreen();
     });
   });
 });
@@ -69,7 +81,7 @@ describe("reminders", () => {
 describe("a build with no billing", () => {
   beforeEach(async () => {
     await renderApp({ records: {} });
-    await pressControl("tab", "Settings");
+    await openTab("Settings");
   });
 
   test("says that purchases are unavailable and disables Buy", async () => {
@@ -98,4 +110,28 @@ test("a rendering error leads to a screen from which breathing works", async () 
   expect(screen.getByText("Leeward hit a snag")).toBeOnTheScreen();
   await pressButtons("Breathe");
   expect(screen.getByText("Breathe in")).toBeOnTheScreen();
+});
+
+test("a reminder before 07:00 is scheduled without sound", async () => {
+  const cravings = buildEveningCravings(8).map((craving) => ({ ...craving, at: craving.at - 12 * HOUR_MS }));
+  await renderApp({ records: { cravings }, isPremium: true });
+  await openTab("Settings");
+  await toggleSwitch("Stormy block reminder", true);
+  expect(Notifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
+    content: { sound: false },
+    trigger: { channelId: "silent-reminders" },
+  });
+});
+
+test("an uncaught error becomes a crash report that the user can share", async () => {
+  const originalHandler = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler(() => {});
+  await renderApp({ records: {} });
+  await openTab("Settings");
+  await toggleSwitch("Crash reports", true);
+  ErrorUtils.reportFatalError(new RangeError("private text"));
+  await pressButtons("Share crash reports");
+  screen.unmount();
+  ErrorUtils.setGlobalHandler(originalHandler);
+  expect(JSON.parse(await new File(shareAsync.mock.lastCall[0]).text())).toMatchObject([{ errorType: "RangeError" }]);
 });

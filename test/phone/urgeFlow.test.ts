@@ -5,13 +5,14 @@ import { openBrowserAsync } from "expo-web-browser";
 import { AccessibilityInfo, Linking } from "react-native";
 
 import { DAY_MS } from "@/domain/time";
-import { NOW } from "@/test/support/records";
+import { buildNoContactGoal, NOW } from "@/test/support/records";
 
 import {
   advanceTime,
   changeAppState,
   finishTransitions,
   pickDate,
+  openTab,
   pressButtons,
   pressControl,
   renderApp,
@@ -57,7 +58,7 @@ describe("breathing", () => {
   });
 
   test("plays no haptic when the setting is off", async () => {
-    await pressControl("tab", "Settings");
+    await openTab("Settings");
     await toggleSwitch("Haptics", false);
     await pressButtons("Breathe");
     await breatheFor(5);
@@ -110,6 +111,17 @@ describe("a failed write", () => {
     clearFault();
     await pressButtons("Retry");
     expect(queryRows("SELECT note FROM cravings")).toEqual([{ note: "Still here" }]);
+  });
+
+  test("of the draft keeps the text for Retry", async () => {
+    const { failInserts, queryRows } = await renderApp({ records: { goals: [buildNoContactGoal()] } });
+    await pressButtons("I have an urge", "Write it, don't send it");
+    const clearFault = failInserts();
+    fireEvent.changeText(screen.getByLabelText("Unsent draft"), "Still here");
+    await finishTransitions();
+    clearFault();
+    await pressButtons("Retry");
+    expect(queryRows("SELECT text FROM drafts")).toEqual([{ text: "Still here" }]);
   });
 });
 

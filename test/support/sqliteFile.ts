@@ -6,9 +6,11 @@ const sqlJsModule = initSqlJs();
 export function createSqliteFile(initialBytes = undefined) {
   let bytes = initialBytes;
   let database;
+  let hasCommitted = false;
 
   function runStatement(sql, params) {
     file.onStatement(sql);
+    hasCommitted ||= sql === "COMMIT";
     const [result] = database.exec(sql, params);
     return (result?.values ?? []).map((row) =>
       Object.fromEntries(result.columns.map((name, index) => [name, row[index]])),
@@ -17,7 +19,8 @@ export function createSqliteFile(initialBytes = undefined) {
 
   /** Rolls back any open transaction, as a killed process would. */
   function closeDatabase() {
-    bytes = database?.export() ?? bytes;
+    // sql.js cannot export a damaged database, and a connection that committed nothing needs no export.
+    if (database && hasCommitted) bytes = database.export();
     database?.close();
     database = undefined;
   }

@@ -1,4 +1,3 @@
-
 import { mentionsSelfHarm } from "@/domain/selfHarm";
 
 import { HARMLESS_SENTENCES } from "./harmlessSentences";

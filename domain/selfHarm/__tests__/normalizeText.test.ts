@@ -1,4 +1,3 @@
-
 import { normalizeText } from "@/domain/selfHarm/normalizeText";
 
 describe("normalizeText", () => {

@@ -1,6 +1,7 @@
 import { createRandom, createSampleHistory } from "@/dev/sampleHistory";
 import { buildBackupJson, buildGoal, NOW, TIME_ZONE } from "@/test/support/records";
 
+import { waitForDatabaseRelease } from "./databaseFiles";
 import { expect } from "./fixtures";
 
 const IMPORTED_CRAVING_COUNT = 12_000;
@@ -89,5 +90,6 @@ export async function tapAndKill(app, { button, delayMs, confirmation }) {
     { delayMs, confirmation },
   );
   await app.page.waitForURL(/metadata/);
+  await waitForDatabaseRelease(app.page);
   return app.page.url().endsWith("#true");
 }

@@ -75,6 +75,8 @@ export async function pressButtons(...names) {
   for (const name of names) await pressControl("button", name);
 }
 
+export const openTab = (name) => pressControl(Platform.OS === "ios" ? "button" : "tab", name);
+
 export async function toggleSwitch(name, value) {
   fireEvent(screen.getByRole("switch", { name }), "valueChange", value);
   await finishTransitions();

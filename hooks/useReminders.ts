@@ -2,38 +2,15 @@ import { router } from "expo-router";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 
-import { MINUTE_MS } from "@/domain/time";
-import { tickClock } from "@/store/clockStore";
-
 import { useRootStore } from "./useRootState";
 import { useServices } from "./useServices";
 
 /** Saving as the user types causes a burst of writes, which needs only one new reminder plan. */
 const REMINDER_DEBOUNCE_MS = 1000;
 
-/** Runs the work that no screen asks for: the minute tick, milestones, reminders and the entitlement check. */
-export function useBackgroundTasks(): void {
+/** Plans the reminders again when the records, the locale, the entitlement or the app state change. */
+export function useReminderSync(): void {
   const store = useRootStore();
-  const { notifications, uncaughtErrors } = useServices();
-
-  useEffect(() => {
-    const { recordCrash, recordDueMilestones, refreshLocale } = store.getState();
-    const handleTick = () => {
-      tickClock();
-      refreshLocale();
-      recordDueMilestones().catch(recordCrash);
-    };
-    recordDueMilestones().catch(recordCrash);
-    const timer = setInterval(handleTick, MINUTE_MS);
-    const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") handleTick();
-    });
-    return () => {
-      clearInterval(timer);
-      subscription.remove();
-    };
-  }, [store]);
-
   useEffect(() => {
     const { recordCrash, syncReminders } = store.getState();
     const syncNow = () => void syncReminders().catch(recordCrash);
@@ -51,12 +28,12 @@ export function useBackgroundTasks(): void {
       subscription.remove();
     };
   }, [store]);
+}
 
+export function useReminderTaps(): void {
+  const { notifications } = useServices();
   useEffect(() => {
-    const { recordCrash, refreshEntitlement } = store.getState();
-    refreshEntitlement().catch(recordCrash);
-    return uncaughtErrors.subscribe(recordCrash);
-  }, [store, uncaughtErrors]);
-
-  useEffect(() => notifications.subscribeToTaps(() => router.navigate("/breathe")), [notifications]);
+    const openBreathing = () => router.navigate({ pathname: "/breathe", params: { tappedAt: Date.now() } });
+    return notifications.subscribeToTaps(openBreathing);
+  }, [notifications]);
 }

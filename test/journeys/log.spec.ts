@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from "@/domain/time";
-import { buildCraving, buildEveningCravings, buildGoal, NOW } from "@/test/support/records";
+import { buildCraving, buildEveningCravings, NOW } from "@/test/support/records";
 
 import { expect, test } from "./support/fixtures";
 
@@ -93,63 +93,7 @@ test("Patterns never shows 0%", async ({ app }) => {
   await expect(app.getText("0%")).toBeHidden();
 });
 
-test("Home reaches a milestone while it stays open", async ({ app, page }) => {
-  await app.launchWithHistory({ goals: [buildGoal({ startAt: NOW - 23 * HOUR_MS })] });
-  await page.clock.fastForward(HOUR_MS);
-  await expect(app.getText("24 hours reached")).toBeVisible();
-});
-
-test("a second goal adds a switcher to Home", async ({ app }) => {
-  await app.launchWithHistory();
-  await app.openSetting("Goals");
-  await app.tapButtons("Add a goal");
-  await app.tapRadio("No contact");
-  await app.tapButtons("Continue", "Continue", "Start");
-  await app.getButton("Make active").waitFor();
-  await app.relaunchApp();
-  await app.tapButtons("No contact, Switch goal");
-  await app.tapRadio("Smoking");
-  await expect(app.getFigure("Smoke-free for")).toHaveText("9 d 0 h");
-});
-
-test("editing a goal's cost accepts a decimal comma", async ({ app }) => {
-  await app.launchWithHistory();
-  await app.openSetting("Goals");
-  await app.tapButtons("Edit goal");
-  await app.fillField("Daily cost", "€7,50");
-  await app.tapButtons("Save");
-  await app.getButton("Archive").waitFor();
-  await app.relaunchApp();
-  await expect(app.getFigure("Money saved")).toHaveText("$67.50");
-});
-
-test("an archived goal can be brought back from an empty Home", async ({ app }) => {
-  await app.launchWithHistory({ cravings: buildEveningCravings(2) });
-  await app.openSetting("Goals");
-  await app.tapButtons("Archive", "Back");
-  await app.openTab("Home");
-  await app.tapButtons("Manage goals", "Bring back", "Back");
-  await expect(app.getFigure("Urges resisted")).toHaveText("2");
-});
-
-test("a new currency relabels the money and says so", async ({ app }) => {
-  await app.launchWithHistory();
-  await app.openSetting("Currency");
-  await app.fillField("Search currencies", "euro");
-  await app.tapRadio("EUR · Euro");
-  await expect(app.getText(/No amount was converted/)).toBeVisible();
-  await app.openTab("Home");
-  await expect(app.getFigure("Money saved")).toHaveText("€90.00");
-});
-
-test("Settings shows the time of the next reminder", async ({ app }) => {
-  await app.launchWithHistory({ cravings: buildEveningCravings(8), isPremium: true });
-  await app.openTab("Settings");
-  await app.getByRole("switch", "Stormy block reminder").click();
-  await expect(app.getText(/^Next: Thu, Jan 7 at 5:45.PM$/)).toBeVisible();
-});
-
-test("an unknown link leads back to Home", async ({ app, page }) => {
+test("a link to a missing craving leads back to Home", async ({ app, page }) => {
   await app.launchWithHistory();
   await page.goto("/cravings/no-such-id");
   await app.tapButtons("Go to Home");

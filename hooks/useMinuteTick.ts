@@ -1,0 +1,29 @@
+import { useEffect } from "react";
+import { AppState } from "react-native";
+
+import { MINUTE_MS } from "@/domain/time";
+import { tickClock } from "@/store/clockStore";
+
+import { useRootStore } from "./useRootState";
+
+/** Updates the clock, the locale and the milestone hits every minute and on return to the foreground. */
+export function useMinuteTick(): void {
+  const store = useRootStore();
+  useEffect(() => {
+    const { recordCrash, recordDueMilestones, refreshLocale } = store.getState();
+    const handleTick = () => {
+      tickClock();
+      refreshLocale();
+      recordDueMilestones().catch(recordCrash);
+    };
+    recordDueMilestones().catch(recordCrash);
+    const timer = setInterval(handleTick, MINUTE_MS);
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state === "active") handleTick();
+    });
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, [store]);
+}
