@@ -1,4 +1,4 @@
-export const FONT_FAMILY = {
+const FONT_FAMILY = {
   regular: "Figtree_400Regular",
   semiBold: "Figtree_600SemiBold",
   bold: "Figtree_700Bold",

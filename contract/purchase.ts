@@ -11,7 +11,7 @@ const storeStringSchema = v.pipe(v.string(), v.regex(/^[!-~]+$/));
 const purchaseIdSchema = v.pipe(storeStringSchema, v.maxLength(1024));
 const installIdSchema = v.pipe(v.string(), v.uuid());
 
-export const storeNameSchema = v.picklist(["apple", "google"]);
+const storeNameSchema = v.picklist(["apple", "google"]);
 
 export const priceResponseSchema = v.object({
   /** In major units, for example 14.99. */
@@ -43,7 +43,7 @@ export const entitlementResponseSchema = v.object({
   verifiedAt: v.pipe(v.string(), v.isoTimestamp()),
 });
 
-export const refusalCodeSchema = v.picklist([
+const refusalCodeSchema = v.picklist([
   // The request does not match its schema.
   "invalid_request",
   // The receipt is not the store's proof of a purchase of this product in this app.

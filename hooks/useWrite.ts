@@ -9,8 +9,6 @@ export interface WriteFailure {
   retry: () => void;
 }
 
-export type Write = ReturnType<typeof useWrite>;
-
 /** Tracks the writes of one form. `failure` describes the latest write, and a later success clears it. */
 export function useWrite() {
   const { reportError } = useActions();

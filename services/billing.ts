@@ -9,7 +9,7 @@ export interface StorePurchase {
   finish(): Promise<void>;
 }
 
-export type BuyResult = { status: "purchased"; purchase: StorePurchase } | { status: "pending" | "cancelled" };
+type BuyResult = { status: "purchased"; purchase: StorePurchase } | { status: "pending" | "cancelled" };
 
 /** The app store's billing, for the one non-consumable product. */
 export interface Billing {

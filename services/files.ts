@@ -2,7 +2,7 @@ import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
-export interface PickedFile {
+interface PickedFile {
   size: number;
   text(): Promise<string>;
 }

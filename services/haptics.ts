@@ -2,7 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 
 import type { BreathingPhase } from "@/domain/breathing";
 
-export type HapticCue = BreathingPhase | "finish";
+type HapticCue = BreathingPhase | "finish";
 
 export interface Haptics {
   playCue(cue: HapticCue): void;

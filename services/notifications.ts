@@ -6,7 +6,7 @@ import type { Reminder } from "@/domain/reminders";
 /** `blocked` can only be changed in the system settings. */
 export type NotificationPermission = "granted" | "denied" | "blocked";
 
-export interface ReminderText {
+interface ReminderText {
   title: string;
   body: string;
   channelName: string;

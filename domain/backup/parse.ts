@@ -5,7 +5,7 @@ import { resolveTrigger } from "@/domain/triggers";
 
 import { BackupError } from "./errors";
 import { assertBackupIntegrity } from "./integrity";
-import { BACKUP_FORMAT_VERSION, bodySchema, cravingSchema, headerSchema, type Backup } from "./schema";
+import { appIdSchema, BACKUP_FORMAT_VERSION, bodySchema, cravingSchema, versionSchema, type Backup } from "./schema";
 
 const PROGRESS_INTERVAL = 2000;
 
@@ -40,8 +40,8 @@ function createTriggerNormalizer() {
 /** Validates a whole export file, or throws a BackupError. Awaits `onProgress` between batches of cravings. */
 export async function parseBackup(text: string, onProgress?: (fraction: number) => Promise<void>): Promise<Backup> {
   const document = parseJson(text);
-  if (!v.is(headerSchema, document)) throw new BackupError("foreign");
-  if (document.formatVersion > BACKUP_FORMAT_VERSION) throw new BackupError("newer_format");
+  if (!v.is(appIdSchema, document)) throw new BackupError("foreign");
+  if (parseValue(versionSchema, document).formatVersion > BACKUP_FORMAT_VERSION) throw new BackupError("newer_format");
 
   const body = parseValue(bodySchema, document);
   const normalizeTriggers = createTriggerNormalizer();

@@ -16,6 +16,9 @@ function hasValidCalendarDate(isoTimestamp: string): boolean {
   return new Date(isoTimestamp.slice(0, 10)).getUTCDate() === Number(isoTimestamp.slice(8, 10));
 }
 
+/** Some JSON tools drop keys whose value is null. */
+const allowNull = <Schema extends v.GenericSchema>(schema: Schema) => v.nullish(schema, null);
+
 const createTextSchema = (maxLength: number) =>
   v.pipe(
     v.string(),
@@ -23,7 +26,7 @@ const createTextSchema = (maxLength: number) =>
   );
 const createNameSchema = (maxLength: number) =>
   v.pipe(v.string(), v.transform(normalizeName), v.nonEmpty(), createTextSchema(maxLength));
-const createAmountSchema = (maxValue: number) => v.nullable(v.pipe(v.number(), v.minValue(0), v.maxValue(maxValue)));
+const createAmountSchema = (maxValue: number) => allowNull(v.pipe(v.number(), v.minValue(0), v.maxValue(maxValue)));
 
 const id = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
 const timestamp = v.pipe(
@@ -34,7 +37,7 @@ const timestamp = v.pipe(
   v.finite(),
 );
 const utcOffsetMinutes = v.pipe(v.number(), v.integer(), v.minValue(-18 * 60), v.maxValue(18 * 60));
-const currency = v.pipe(v.string(), v.regex(CURRENCY_CODE));
+const currency = v.pipe(v.string(), v.trim(), v.toUpperCase(), v.regex(CURRENCY_CODE));
 const triggers = v.array(createNameSchema(MAX_LENGTH.trigger));
 
 const goalSchema = v.object({
@@ -50,7 +53,7 @@ const goalSchema = v.object({
   active: v.boolean(),
   archived: v.boolean(),
   ownWordsPromptDismissed: v.boolean(),
-  followUpDismissedAt: v.nullable(timestamp),
+  followUpDismissedAt: allowNull(timestamp),
   createdAt: timestamp,
 });
 
@@ -74,8 +77,8 @@ const slipSchema = v.object({
   at: timestamp,
   utcOffsetMinutes,
   previousStartAt: timestamp,
-  note: v.nullable(createTextSchema(MAX_LENGTH.note)),
-  cravingId: v.nullable(id),
+  note: allowNull(createTextSchema(MAX_LENGTH.note)),
+  cravingId: allowNull(id),
 });
 
 const milestoneHitSchema = v.object({
@@ -89,18 +92,17 @@ const draftSchema = v.object({ id, goalId: id, at: timestamp, text: createTextSc
 
 /** The settings that move to a new phone. Consent to reminders and crash reports is given on each device. */
 export const portableSettingsSchema = v.object({
-  currency: v.nullable(currency),
+  currency: allowNull(currency),
   breathingMinutes: v.picklist(BREATHING_MINUTES),
   hapticsOn: v.boolean(),
   appearance: v.picklist(APPEARANCES),
-  shownGoalId: v.nullable(id),
+  shownGoalId: allowNull(id),
   customTriggers: triggers,
 });
 
-export const headerSchema = v.object({
-  app: v.literal(BACKUP_APP_ID),
-  formatVersion: v.pipe(v.number(), v.integer(), v.minValue(1)),
-});
+export const appIdSchema = v.object({ app: v.literal(BACKUP_APP_ID) });
+
+export const versionSchema = v.object({ formatVersion: v.pipe(v.number(), v.integer(), v.minValue(1)) });
 
 /** Cravings are validated separately, in batches, so that a large file does not block the UI. */
 export const bodySchema = v.object({

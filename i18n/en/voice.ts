@@ -49,7 +49,7 @@ const resisted = {
   busyDay: {
     1: { title: "You've let {{resistedTodayCount}} pass today.", body: "That takes effort. Go easy on yourself." },
     2: { title: "You met this one too.", body: "That makes {{resistedTodayCount}} you've let pass today." },
-    3: { title: "A day of small choices.", body: "It makes sense if you're tired. This one is behind you." },
+    3: { title: "A day of small choices.", body: "It makes sense if you're tired." },
     4: { title: "One at a time, still.", body: "{{resistedTodayCount}} so far today. Take a moment." },
   },
   lateNight: {
@@ -101,7 +101,7 @@ const gaveIn = {
     2: { title: "You've only just begun.", body: "There's no need to wait for tomorrow to go on." },
   },
   busyDay: {
-    1: { title: "A heavy day.", body: "Noticing it is enough for now." },
+    1: { title: "A heavy day.", body: "Noticing is enough for now." },
     2: { title: "Some days are like this.", body: "Think only as far as the next hour." },
     3: { title: "You're still checking in.", body: "See if there's one thing you can take off today's list." },
     4: { title: "Today is asking a lot.", body: "Food, water or rest: is one of them missing?" },
@@ -271,7 +271,7 @@ export const voice = {
   ideas,
   saved,
   progress_zero: "You stopped to notice.",
-  progress_one: "You've let one pass before, and that stands.",
+  progress_one: "You've waited out an urge before, and that stands.",
   progress_other: "You've let {{count}} urges pass, and that stands.",
   progressAfterDays_zero: "You stopped to notice.",
   progressAfterDays_one: "So does the time you let an urge pass.",

@@ -1,5 +1,5 @@
 /** Below the app's 10 s timeout, so that the app receives the 503. */
-export const REQUEST_DEADLINE_MS = 7_000;
+const REQUEST_DEADLINE_MS = 7_000;
 
 /**
  * Rejects when `operation` has not settled within REQUEST_DEADLINE_MS. The operation is not cancelled: each of its

@@ -3,7 +3,7 @@ import { buildBackupJson, buildEveningCravings, buildNoContactGoal, NOW, TIME_ZO
 
 import { overwriteDatabaseBytes } from "./databaseFiles";
 
-export const SAMPLE_HISTORY = createSampleHistory({
+const SAMPLE_HISTORY = createSampleHistory({
   seed: 1,
   cravingCount: 90,
   dayCount: 24,
