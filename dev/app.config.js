@@ -1,4 +1,4 @@
-const { name, scheme, version, orientation, userInterfaceStyle } = require("../app.json").expo;
+const { name, scheme, version, orientation, userInterfaceStyle, experiments } = require("../app.json").expo;
 
 module.exports = {
   name,
@@ -7,6 +7,7 @@ module.exports = {
   version,
   orientation,
   userInterfaceStyle,
+  experiments: { reactCompiler: experiments.reactCompiler },
   platforms: ["ios", "android", "web"],
   web: { output: "single", favicon: "../assets/images/icon.png" },
 };
