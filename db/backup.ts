@@ -51,9 +51,11 @@ export async function writeBackup(
   if (goalCount > 0) throw new Error(`Import requires an empty database, but it holds ${goalCount} goals.`);
 
   await upsertGoals(connection, backup.goals);
-  for (let start = 0; start < backup.cravings.length; start += BATCH_SIZE) {
-    onProgress(start / backup.cravings.length);
-    await upsertCravings(connection, backup.cravings.slice(start, start + BATCH_SIZE));
+  // In time order, the time indexes are appended to and recent rows share pages.
+  const cravings = [...backup.cravings].sort((first, second) => first.at - second.at);
+  for (let start = 0; start < cravings.length; start += BATCH_SIZE) {
+    onProgress(start / cravings.length);
+    await upsertCravings(connection, cravings.slice(start, start + BATCH_SIZE));
   }
   await upsertSlips(connection, backup.slips);
   await upsertMilestoneHits(connection, backup.milestoneHits);

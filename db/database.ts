@@ -4,6 +4,9 @@ import type { SqlConnection } from "./connection";
 import { migrateDatabase } from "./migrations";
 import { runTransaction, type DatabaseTask } from "./transaction";
 
+/** Holds the id index of 100,000 cravings, which an import writes in random order. */
+const CACHE_KIB = 16_384;
+
 export interface DatabaseFile {
   open(): Promise<SqlConnection>;
   delete(): Promise<void>;
@@ -20,8 +23,10 @@ export interface Database {
 async function openConnection(file: DatabaseFile): Promise<SqlConnection> {
   const connection = await file.open();
   try {
-    // Both are per connection. The default rollback journal stays: a write-ahead log would retain deleted text.
-    await connection.execAsync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;");
+    // These are per connection. The default rollback journal stays: a write-ahead log would retain deleted text.
+    await connection.execAsync(
+      `PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA cache_size = -${CACHE_KIB};`,
+    );
     await migrateDatabase(connection);
     return connection;
   } catch (error) {

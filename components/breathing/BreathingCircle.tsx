@@ -19,6 +19,8 @@ import { usePalette } from "@/hooks/usePalette";
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 const RING_WIDTH = 4;
+/** About one physical pixel. The ring is redrawn only when it has advanced this far. */
+const RING_STEP = 0.4;
 
 /** The diameter of the solid center, as a fraction of the ring's. Every layer starts at this scale. */
 export const CORE_SCALE = 0.52;
@@ -55,7 +57,10 @@ export const BreathingCircle = memo(function BreathingCircle({ size, plan, origi
 
   const ring = { cx: size / 2, cy: size / 2, r: (size - RING_WIDTH) / 2, strokeWidth: RING_WIDTH, fill: "none" };
   const circumference = 2 * Math.PI * ring.r;
-  const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: circumference * (1 - frame.get().progress) }));
+  const dashOffset = useDerivedValue(
+    () => Math.round((circumference * (1 - frame.get().progress)) / RING_STEP) * RING_STEP,
+  );
+  const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: dashOffset.get() }));
 
   return (
     <View aria-hidden style={{ width: size, height: size }}>

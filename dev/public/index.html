@@ -24,6 +24,11 @@
         display: flex;
         overflow: hidden;
       }
+      /* A covered screen keeps its layout and scroll position, as it does on a phone. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       [role="heading"]:focus {
         outline: none;
       }
