@@ -6,6 +6,9 @@ import { tickClock } from "@/store/clockStore";
 
 import { useRootStore } from "./useRootState";
 
+/** Keeps the first milestone write from delaying Home's queries at launch. */
+const FIRST_TICK_DELAY_MS = 5000;
+
 /** Updates the clock, the locale and the milestone hits every minute and on return to the foreground. */
 export function useMinuteTick(): void {
   const store = useRootStore();
@@ -16,12 +19,13 @@ export function useMinuteTick(): void {
       refreshLocale();
       recordDueMilestones().catch(recordCrash);
     };
-    recordDueMilestones().catch(recordCrash);
+    const firstTickTimer = setTimeout(handleTick, FIRST_TICK_DELAY_MS);
     const timer = setInterval(handleTick, MINUTE_MS);
     const subscription = AppState.addEventListener("change", (state) => {
       if (state === "active") handleTick();
     });
     return () => {
+      clearTimeout(firstTickTimer);
       clearInterval(timer);
       subscription.remove();
     };
