@@ -4,13 +4,12 @@ import { BackupError } from "@/domain/backup/errors";
 import type { Backup } from "@/domain/backup/schema";
 import { t } from "@/i18n";
 
+import { useProgressTask } from "./useProgressTask";
 import { useActions } from "./useRootState";
 
 export function useImport() {
   const { importBackup, pickBackup, reportError, showToast } = useActions();
   const [backup, setBackup] = useState<Backup | null>(null);
-  const [progress, setProgress] = useState<number | null>(null);
-  const [errorMessage, setErrorMessage] = useState<string>();
 
   function getErrorMessage(error: unknown): string {
     if (error instanceof BackupError) {
@@ -19,25 +18,21 @@ export function useImport() {
     return reportError(error, t("backup.importProblem"));
   }
 
-  async function runStep(step: () => Promise<void>): Promise<void> {
-    setErrorMessage(undefined);
-    await step().catch((error: unknown) => setErrorMessage(getErrorMessage(error)));
-    setProgress(null);
-  }
+  const { progress, errorMessage, runTask } = useProgressTask(getErrorMessage);
 
   return {
     backup,
     progress,
     errorMessage,
     chooseFile: () =>
-      runStep(async () => {
+      runTask(async (onProgress) => {
         setBackup(null);
-        setBackup(await pickBackup(setProgress));
+        setBackup(await pickBackup(onProgress));
       }),
     importFile: (checkedBackup: Backup) =>
-      runStep(async () => {
-        setProgress(0);
-        await importBackup(checkedBackup, setProgress);
+      runTask(async (onProgress) => {
+        onProgress(0);
+        await importBackup(checkedBackup, onProgress);
         showToast(t("backup.imported"));
       }),
   };

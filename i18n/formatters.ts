@@ -1,7 +1,15 @@
-import { BLOCK_HOURS } from "@/domain/forecast";
+import { BLOCK_HOURS, MIN_FORECAST_CRAVINGS } from "@/domain/forecast";
 import type { DeviceLocale } from "@/domain/locale";
 import { splitHours } from "@/domain/streak";
-import { DAY_MS, getDayNumber, getWallClockMs, HOUR_MS, toLocalInstant, type LocalInstant } from "@/domain/time";
+import {
+  DAY_MS,
+  getDayNumber,
+  getWallClockMs,
+  getWeekday,
+  HOUR_MS,
+  toLocalInstant,
+  type LocalInstant,
+} from "@/domain/time";
 import { isBuiltInTrigger } from "@/domain/triggers";
 
 import { t } from "./index";
@@ -93,4 +101,12 @@ export function formatCountdown(seconds: number): string {
 
 export function formatTrigger(trigger: string): string {
   return isBuiltInTrigger(trigger) ? t(`craving.triggerNames.${trigger}`) : trigger;
+}
+
+export function formatPluralWeekday(dayNumber: number): string {
+  return t(`weather.weekdays.${getWeekday(dayNumber)}`);
+}
+
+export function formatForecastProgress(cravingCount: number): string {
+  return t("weather.insufficientCount", { total: cravingCount, required: MIN_FORECAST_CRAVINGS });
 }

@@ -10,6 +10,7 @@ import { ListCard } from "@/components/ui/Card";
 import { ListRow, SwitchRow } from "@/components/ui/ListRow";
 import { Notice } from "@/components/ui/Notice";
 import { useCanExport } from "@/hooks/useCanExport";
+import { useProgressTask } from "@/hooks/useProgressTask";
 import { useActions, useGoals } from "@/hooks/useRootState";
 import { t } from "@/i18n";
 
@@ -26,17 +27,13 @@ function ExportForm() {
   const { exportBackup, reportError } = useActions();
   const canHaveDrafts = useGoals().some((goal) => goal.kind === "no_contact");
   const [includeDrafts, setIncludeDrafts] = useState(false);
-  const [progress, setProgress] = useState<number | null>(null);
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const { progress, errorMessage, runTask } = useProgressTask((error) => reportError(error, t("backup.exportProblem")));
 
-  async function exportFile(): Promise<void> {
-    setErrorMessage(undefined);
-    setProgress(0);
-    await exportBackup(includeDrafts, setProgress).catch((error: unknown) =>
-      setErrorMessage(reportError(error, t("backup.exportProblem"))),
-    );
-    setProgress(null);
-  }
+  const exportFile = () =>
+    runTask((onProgress) => {
+      onProgress(0);
+      return exportBackup(includeDrafts, onProgress);
+    });
 
   const footer =
     progress === null ? (

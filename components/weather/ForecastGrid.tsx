@@ -7,10 +7,10 @@ import { Text } from "@/components/ui/Text";
 import { RADIUS } from "@/constants/radii";
 import { SPACE } from "@/constants/spacing";
 import { BLOCK_INDEXES, FORECAST_LEVELS, type ForecastDay, type ForecastLevel } from "@/domain/forecast";
-import { getWeekday } from "@/domain/time";
 import { useFormatters } from "@/hooks/useFormatters";
 import { usePalette } from "@/hooks/usePalette";
 import { t } from "@/i18n";
+import { formatPluralWeekday } from "@/i18n/formatters";
 
 import { LEVEL_STYLES } from "./levelStyles";
 
@@ -69,7 +69,7 @@ function DayCells({ day, highlightedBlockIndex }: { day: ForecastDay; highlighte
   const palette = usePalette();
 
   if (!day.levels) {
-    const label = t("weather.unobserved", { weekdays: t(`weather.weekdays.${getWeekday(day.dayNumber)}`) });
+    const label = t("weather.unobserved", { weekdays: formatPluralWeekday(day.dayNumber) });
     return (
       <View accessible role="img" aria-label={label} style={styles.cells}>
         {BLOCK_INDEXES.map((blockIndex) => (

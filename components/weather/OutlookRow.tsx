@@ -2,10 +2,11 @@ import CircleDashed from "lucide-react-native/icons/circle-dashed";
 
 import { ListRow } from "@/components/ui/ListRow";
 import { getBusiestBlocks, getTodayOutlook, type ReadyForecast } from "@/domain/forecast";
-import { toWallClock } from "@/domain/time";
+import { getDayNumber } from "@/domain/time";
 import { useLocalNow } from "@/hooks/useClock";
 import { useFormatters } from "@/hooks/useFormatters";
 import { t } from "@/i18n";
+import { formatPluralWeekday } from "@/i18n/formatters";
 
 import { LEVEL_STYLES } from "./levelStyles";
 
@@ -22,7 +23,7 @@ export function OutlookRow({ forecast, onPress }: { forecast: ReadyForecast; onP
     }
     if (outlook.level === "incomplete") return t("weather.incomplete");
     if (outlook.level === "calm") return t("weather.calmRest");
-    return t("weather.unobserved", { weekdays: t(`weather.weekdays.${toWallClock(now).day()}`) });
+    return t("weather.unobserved", { weekdays: formatPluralWeekday(getDayNumber(now)) });
   }
 
   return (

@@ -4,11 +4,12 @@ import { QueryResult } from "@/components/shell/QueryResult";
 import { ListCard } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Text } from "@/components/ui/Text";
-import { getForecastWeek, getTodayOutlook, MIN_FORECAST_CRAVINGS, type ReadyForecast } from "@/domain/forecast";
-import { getDayNumber, getWeekday } from "@/domain/time";
+import { getForecastWeek, getTodayOutlook, type ReadyForecast } from "@/domain/forecast";
+import { getDayNumber } from "@/domain/time";
 import { useLocalNow } from "@/hooks/useClock";
 import { useForecast } from "@/hooks/useForecast";
 import { t } from "@/i18n";
+import { formatForecastProgress, formatPluralWeekday } from "@/i18n/formatters";
 
 import { ForecastGrid } from "./ForecastGrid";
 import { OutlookRow } from "./OutlookRow";
@@ -23,7 +24,7 @@ export function WeatherContent({ goalId }: { goalId: string }) {
           <EmptyState
             icon={CloudSun}
             title={t("weather.insufficient")}
-            body={t("weather.insufficientCount", { total: forecast.cravingCount, required: MIN_FORECAST_CRAVINGS })}
+            body={formatForecastProgress(forecast.cravingCount)}
           />
         )
       }
@@ -34,9 +35,7 @@ export function WeatherContent({ goalId }: { goalId: string }) {
 function WeekForecast({ forecast }: { forecast: ReadyForecast }) {
   const now = useLocalNow();
   const days = getForecastWeek(forecast, getDayNumber(now));
-  const unobservedWeekdays = days
-    .filter((day) => !day.levels)
-    .map((day) => t(`weather.weekdays.${getWeekday(day.dayNumber)}`));
+  const unobservedWeekdays = days.filter((day) => !day.levels).map((day) => formatPluralWeekday(day.dayNumber));
 
   return (
     <>

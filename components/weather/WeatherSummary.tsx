@@ -4,10 +4,10 @@ import Lock from "lucide-react-native/icons/lock";
 
 import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
-import { MIN_FORECAST_CRAVINGS } from "@/domain/forecast";
 import { useForecast } from "@/hooks/useForecast";
 import { useIsPremium } from "@/hooks/useRootState";
 import { t } from "@/i18n";
+import { formatForecastProgress } from "@/i18n/formatters";
 
 import { OutlookRow } from "./OutlookRow";
 
@@ -30,7 +30,6 @@ function ForecastRow({ goalId }: { goalId: string }) {
   const { data: forecast } = useForecast(goalId);
   if (forecast?.status === "ready") return <OutlookRow forecast={forecast} onPress={openWeather} />;
 
-  const detail =
-    forecast && t("weather.insufficientCount", { total: forecast.cravingCount, required: MIN_FORECAST_CRAVINGS });
+  const detail = forecast && formatForecastProgress(forecast.cravingCount);
   return <ListRow icon={CloudSun} title={t("weather.title")} detail={detail} onPress={openWeather} />;
 }
